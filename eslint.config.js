@@ -1,0 +1,33 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+module.exports = defineConfig([
+  expoConfig,
+  { ignores: ['dist', 'dist-phones', 'public', 'ios', 'android', '.expo', 'test-results'] },
+  { files: ['*.js', 'plugins/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['timing/**/*.ts'],
+    ignores: ['**/*.test.ts', '**/testing/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(@/(?!(timing|types|constants|utils)/)|\\.\\./|react|expo|zustand|node:)',
+              message: 'The engine is shared by phone, browser and replay, so it stays pure.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-globals': [
+        'error',
+        ...['Date', 'performance', 'setTimeout', 'setInterval'].map((name) => ({
+          name,
+          message: 'The engine has no clock of its own: pass the time in.',
+        })),
+      ],
+    },
+  },
+]);
