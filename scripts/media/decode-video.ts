@@ -1,0 +1,44 @@
+import { on } from 'node:events';
+import { createInterface } from 'node:readline';
+
+import type { Frame } from '@/types/camera';
+import { packedFrame, packedSize } from '@/utils/packed-frame';
+
+import { asLocalFile, runFfmpeg } from './ffmpeg';
+import { readBlocks } from './read-blocks';
+
+const FRAME_LOG = /showinfo.* pts: *(-?\d+) .* s:(\d+)x(\d+) /;
+const NS_PER_TICK = 1000;
+
+async function nextFrameInfo(lines: AsyncIterator<string[]>) {
+  for (let line = await lines.next(); !line.done; line = await lines.next()) {
+    const [ticks, width, height] = FRAME_LOG.exec(line.value[0])?.slice(1).map(Number) ?? [];
+    if (width) return { timestampNs: ticks * NS_PER_TICK, width, height };
+  }
+  return null;
+}
+
+/** Yields upright frames with the file's own timestamps. Each owns its buffer. */
+export async function* decodeVideo(file: string): AsyncGenerator<Frame> {
+  // Raw video carries no timestamps, so they are read from the log, one line a frame.
+  const filter = 'scale=out_range=tv,format=yuv420p,settb=AVTB,showinfo=checksum=0';
+  const output = ['-an', '-vf', filter, '-vsync', 'passthrough', '-f', 'rawvideo', '-'];
+  const { ffmpeg, succeeded } = runFfmpeg(['-i', asLocalFile(file), ...output]);
+  const lines = on(createInterface(ffmpeg.stderr), 'line', { close: ['close'] });
+  try {
+    const first = await nextFrameInfo(lines);
+    if (!first) throw new Error(`Cannot decode the picture in ${file}.`);
+    const { width, height } = first;
+    let info: typeof first | null = first;
+    let isFirst = true;
+    for await (const pixels of readBlocks(ffmpeg.stdout, packedSize(width, height))) {
+      if (!isFirst) info = await nextFrameInfo(lines);
+      isFirst = false;
+      if (!info) break;
+      yield packedFrame(pixels, { timestampNs: info.timestampNs, width, height, fullRange: false });
+    }
+    if (!(await succeeded)) throw new Error(`Cannot decode the picture in ${file}.`);
+  } finally {
+    ffmpeg.kill('SIGKILL');
+  }
+}
