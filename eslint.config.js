@@ -5,6 +5,8 @@ module.exports = defineConfig([
   expoConfig,
   { ignores: ['dist', 'dist-phones', 'public', 'ios', 'android', '.expo', 'test-results'] },
   { files: ['*.js', 'plugins/**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // CommonJS libraries such as fast-check and papaparse are meant to be used through their default.
+  { rules: { 'import/no-named-as-default-member': 'off' } },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
     files: ['timing/**/*.ts'],

@@ -1,0 +1,27 @@
+import type { CameraStatus, Frame, WatchRequest } from '@/types/camera';
+
+import { createWatcher, watchFrame, type CrossingWindow } from './finish/watcher';
+
+export type FrameEvent =
+  | { kind: 'status'; status: CameraStatus }
+  | { kind: 'moved'; timestampNs: number; placement: number }
+  | { kind: 'window'; window: CrossingWindow };
+
+export function createFramePipeline() {
+  'worklet';
+  return { watcher: createWatcher() };
+}
+
+export type FramePipeline = ReturnType<typeof createFramePipeline>;
+
+/** All the work done on the frame thread, for phone, browser and replay alike. */
+export function processFrame(
+  pipeline: FramePipeline,
+  frame: Frame,
+  request: WatchRequest,
+  emit: (event: FrameEvent) => void,
+) {
+  'worklet';
+  const window = request.watching ? watchFrame(pipeline.watcher, frame, request) : null;
+  if (window) emit({ kind: 'window', window });
+}
