@@ -1,0 +1,51 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { TabBar } from '@/components/ui/tab-bar';
+import palette from '@/constants/palette.json';
+import type { StackRoutes, TabRoutes } from '@/types/navigation';
+
+import { HistoryScreen } from './screens/history-screen';
+import { PaywallScreen } from './screens/paywall-screen';
+import { ProgressScreen } from './screens/progress-screen';
+import { RunDetailScreen } from './screens/run-detail-screen';
+import { SettingsScreen } from './screens/settings-screen';
+import { TimeScreen } from './screens/time-screen';
+import { TutorialScreen } from './screens/tutorial-screen';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.canvas } };
+
+function Tabs() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Time" component={TimeScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+export function Navigator({ firstLaunch }: { firstLaunch: boolean }) {
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        initialRouteName={firstLaunch ? 'Tutorial' : 'Tabs'}
+        screenOptions={{ headerShown: false }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Tutorial" component={TutorialScreen} />
+        <Stack.Screen name="RunDetail" component={RunDetailScreen} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ animation: 'slide_from_bottom' }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

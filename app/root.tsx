@@ -1,0 +1,48 @@
+import '@/global.css';
+
+import { PlusJakartaSans_400Regular } from '@expo-google-fonts/plus-jakarta-sans/400Regular';
+import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { NoticeToast } from '@/components/ui/notice-toast';
+
+import { Navigator } from './navigator';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function Root() {
+  const [fontsLoaded, fontError] = useFonts({
+    PlusJakartaSans_400Regular,
+    PlusJakartaSans_600SemiBold,
+    PlusJakartaSans_700Bold,
+  });
+  const ready = fontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  return (
+    <View className="flex-1 items-center bg-canvas">
+      <View className="w-full max-w-[520px] flex-1 overflow-hidden">
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <BottomSheetModalProvider>
+              {ready && <Navigator firstLaunch={false} />}
+            </BottomSheetModalProvider>
+            <NoticeToast />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </View>
+      <StatusBar style="light" />
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/screen';
+
+export function PaywallScreen() {
+  return <Screen title="Paywall">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/screen';
+
+export function TimeScreen() {
+  return <Screen title="Time">{null}</Screen>;
+}

@@ -1,0 +1,22 @@
+import { clsx } from 'clsx';
+import { Pressable } from 'react-native';
+
+import { Icon, type IconName } from './icon';
+
+type IconButtonProps = { icon: IconName; label: string; onPress(): void; className?: string };
+
+export function IconButton({ icon, label, onPress, className }: IconButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className={clsx(
+        'h-[44px] w-[44px] items-center justify-center rounded-control active:opacity-70',
+        className,
+      )}
+    >
+      <Icon name={icon} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { dismissNotice, useNoticeStore } from '@/store/notice-store';
+
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { Typography } from './typography';
+
+const KINDS = {
+  success: { icon: 'checkmark-circle', color: 'good', shownMs: 3000 },
+  error: { icon: 'alert-circle', color: 'danger', shownMs: 8000 },
+  lasting: { icon: 'warning', color: 'caution', shownMs: null },
+} as const;
+
+export function NoticeToast() {
+  const notice = useNoticeStore((state) => state.notice);
+  const { top } = useSafeAreaInsets();
+
+  useEffect(() => {
+    const shownMs = notice && KINDS[notice.kind].shownMs;
+    if (!shownMs) return;
+    const timer = setTimeout(dismissNotice, shownMs);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  if (!notice) return null;
+  const { icon, color } = KINDS[notice.kind];
+  return (
+    <View
+      className="absolute inset-x-4 z-50 flex-row items-center gap-2 rounded-control border border-hairline bg-raised pl-3"
+      style={{ top: top + 8 }}
+    >
+      <Icon name={icon} size={20} color={color} />
+      <Typography role="alert" className="flex-1 py-2">
+        {notice.message}
+      </Typography>
+      <IconButton icon="close" label="Dismiss notice" onPress={dismissNotice} />
+    </View>
+  );
+}

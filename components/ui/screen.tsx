@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './icon-button';
+import { Typography } from './typography';
+
+type ScreenProps = {
+  title: string;
+  children: ReactNode;
+  /** Sits at the right of the header. */
+  accessory?: ReactNode;
+  onBack?(): void;
+  /** The tab bar already keeps clear of the home bar. */
+  aboveTabs?: boolean;
+};
+
+export function Screen({ title, children, accessory, onBack, aboveTabs }: ScreenProps) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-canvas"
+      style={{ paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }}
+    >
+      <View className="min-h-[60px] flex-row items-center gap-2 px-4">
+        {onBack && (
+          <IconButton icon="chevron-back" label="Back" onPress={onBack} className="-ml-3" />
+        )}
+        <Typography
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="grow"
+        >
+          {title}
+        </Typography>
+        {accessory}
+      </View>
+      {children}
+    </View>
+  );
+}

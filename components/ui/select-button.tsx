@@ -1,0 +1,27 @@
+import { clsx } from 'clsx';
+import { Pressable } from 'react-native';
+
+import { Icon } from './icon';
+import { Typography } from './typography';
+
+type SelectButtonProps = { label: string; value: string; onPress(): void; className?: string };
+
+/** Shows a current choice and opens the sheet that changes it. */
+export function SelectButton({ label, value, onPress, className }: SelectButtonProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${value}`}
+      onPress={() => onPress()}
+      className={clsx(
+        'min-h-[48px] flex-row items-center gap-1 rounded-control bg-surface px-3 py-1 active:opacity-70',
+        className,
+      )}
+    >
+      <Typography numberOfLines={2} className="flex-1">
+        {value}
+      </Typography>
+      <Icon name="chevron-down" size={16} />
+    </Pressable>
+  );
+}

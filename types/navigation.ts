@@ -1,0 +1,15 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = {
+  Time: undefined;
+  History: undefined;
+  Progress: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Tutorial: undefined;
+  RunDetail: { id: string };
+  Paywall: undefined;
+};
