@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+import { failureReason } from '@/services/storage/failure-reason';
+import { readRecord, updateRecord } from '@/services/storage/records';
+import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/types/settings';
+
+import { notify } from './notice-store';
+
+const KEY = 'settings';
+
+export const useSettingsStore = create<{ settings: Settings }>(() => ({
+  settings: DEFAULT_SETTINGS,
+}));
+
+export async function loadSettings() {
+  const { value, fault } = await readRecord(KEY, settingsSchema);
+  useSettingsStore.setState({ settings: value ?? DEFAULT_SETTINGS });
+  return fault;
+}
+
+/** Takes effect at once. A failed write is reported here, so callers need not wait for it. */
+export function changeSettings(patch: Partial<Settings>) {
+  useSettingsStore.setState(({ settings }) => ({ settings: { ...settings, ...patch } }));
+  updateRecord(KEY, settingsSchema, (stored) => ({
+    ...(stored ?? DEFAULT_SETTINGS),
+    ...patch,
+  })).catch((error) => notify(`The setting was not saved. ${failureReason(error)}`, 'error'));
+}
