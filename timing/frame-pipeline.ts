@@ -1,6 +1,7 @@
 import type { CameraStatus, Frame, WatchRequest } from '@/types/camera';
 
 import { createWatcher, watchFrame, type CrossingWindow } from './finish/watcher';
+import { createStatusMeter, measureStatus } from './scene/status';
 
 export type FrameEvent =
   | { kind: 'status'; status: CameraStatus }
@@ -9,7 +10,7 @@ export type FrameEvent =
 
 export function createFramePipeline() {
   'worklet';
-  return { watcher: createWatcher() };
+  return { watcher: createWatcher(), meter: createStatusMeter() };
 }
 
 export type FramePipeline = ReturnType<typeof createFramePipeline>;
@@ -24,4 +25,6 @@ export function processFrame(
   'worklet';
   const window = request.watching ? watchFrame(pipeline.watcher, frame, request) : null;
   if (window) emit({ kind: 'window', window });
+  const status = measureStatus(pipeline.meter, frame);
+  if (status) emit({ kind: 'status', status });
 }
