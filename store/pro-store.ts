@@ -1,0 +1,84 @@
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+
+import { FREE_SPRINTS } from '@/constants/pro';
+import { billing } from '@/services/billing/billing';
+import { readRecord, writeRecord } from '@/services/storage/records';
+import { entitlementSchema, type Entitlement, type Plan } from '@/types/entitlement';
+import { grantsPro } from '@/utils/entitlement';
+
+import { useUsageStore } from './usage-store';
+
+const ENTITLEMENT_KEY = 'entitlement';
+
+type ProState = {
+  /** The store's last answer. */
+  entitlement: Entitlement | null;
+  /** Whether that answer still held when it was last judged. */
+  isPro: boolean;
+};
+
+export const useProStore = create<ProState>(() => ({ entitlement: null, isPro: false }));
+
+export const useIsPro = () => useProStore((state) => state.isPro);
+
+/** Null for a free user. */
+export const useProPlan = () =>
+  useProStore(({ isPro, entitlement }) => (isPro && entitlement ? entitlement.plan : null));
+
+/** Null for Pro. */
+export function useFreeSprintsLeft() {
+  const sprintsUsed = useUsageStore((state) => state.usage.sprintsUsed);
+  return useIsPro() ? null : Math.max(0, FREE_SPRINTS - sprintsUsed);
+}
+
+export const mayStartSprint = () =>
+  useProStore.getState().isPro || useUsageStore.getState().usage.sprintsUsed < FREE_SPRINTS;
+
+function judge(entitlement: Entitlement | null) {
+  useProStore.setState({ entitlement, isPro: grantsPro(entitlement, new Date()) });
+}
+
+/** Rises with each check and each answer, so that a slow check cannot undo a newer purchase. */
+let revision = 0;
+
+async function adopt(entitlement: Entitlement) {
+  revision += 1;
+  judge(entitlement);
+  // The store keeps the purchase, so a full disk costs only the offline copy.
+  await writeRecord(ENTITLEMENT_KEY, entitlementSchema, entitlement).catch(() => {});
+}
+
+async function recheck() {
+  judge(useProStore.getState().entitlement);
+  const asked = ++revision;
+  try {
+    const reported = await billing.current();
+    // Offline, a store answers from its own cache, which lacks a renewal that it has not heard of.
+    if (!reported.isPro && useProStore.getState().isPro) await billing.getProducts();
+    if (asked === revision) await adopt(reported);
+  } catch {
+    // No answer: the last one stands until its grace runs out.
+  }
+}
+
+/** Resolves once the cached entitlement is read. The store is asked in the background. */
+export async function startPro() {
+  const cached = await readRecord(ENTITLEMENT_KEY, entitlementSchema).catch(() => null);
+  judge(cached?.value ?? null);
+  billing.onChange(recheck);
+  AppState.addEventListener('change', (state) => state === 'active' && recheck());
+  void recheck();
+}
+
+/** Rejects with a BillingError, and then nothing changes. */
+export async function buyPlan(plan: Plan) {
+  await adopt(await billing.purchase(plan));
+}
+
+/** Resolves with whether the store had anything to restore. */
+export async function restorePurchases() {
+  const restored = await billing.restore();
+  await (restored ? adopt(restored) : recheck());
+  return restored !== null;
+}
