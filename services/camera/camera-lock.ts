@@ -1,0 +1,38 @@
+import { Platform } from 'react-native';
+import { VisionCamera, type CameraController } from 'react-native-vision-camera';
+
+/** The tap on Ready shakes the phone, and the hand may shade the lens. */
+const SETTLE_MS = 1500;
+
+/**
+ * Android has only `focusTo`. On iOS that call waits for each of the three to change, and gives up
+ * without locking when one is already right, so there the present values are held.
+ */
+function lock(controller: CameraController): Promise<unknown> {
+  if (Platform.OS === 'android') {
+    const centre = VisionCamera.createNormalizedMeteringPoint(0.5, 0.5, 0.5);
+    return controller.focusTo(centre, { adaptiveness: 'locked', autoResetAfter: null });
+  }
+  const { device } = controller;
+  return Promise.all([
+    device.supportsExposureLocking && controller.lockCurrentExposure(),
+    device.supportsFocusLocking && controller.lockCurrentFocus(),
+    device.supportsWhiteBalanceLocking && controller.lockCurrentWhiteBalance(),
+  ]);
+}
+
+/** A camera that cannot lock still times a sprint, so a refusal is no fault. */
+const carryOn = () => {};
+
+/** Holds exposure, focus and white balance until the returned function is called. */
+export function holdCamera(controller: CameraController): () => void {
+  let held = false;
+  const timer = setTimeout(() => {
+    held = true;
+    lock(controller).catch(carryOn);
+  }, SETTLE_MS);
+  return () => {
+    clearTimeout(timer);
+    if (held) controller.resetFocus().catch(carryOn);
+  };
+}
