@@ -1,5 +1,10 @@
+import { HistoryList } from '@/components/history/history-list';
 import { Screen } from '@/components/ui/screen';
 
 export function HistoryScreen() {
-  return <Screen title="History">{null}</Screen>;
+  return (
+    <Screen title="History" aboveTabs>
+      <HistoryList />
+    </Screen>
+  );
 }

@@ -1,5 +1,25 @@
-import { Screen } from '@/components/ui/screen';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 
-export function RunDetailScreen() {
-  return <Screen title="RunDetail">{null}</Screen>;
+import { RunDetail } from '@/components/history/run-detail';
+import { Screen } from '@/components/ui/screen';
+import { useSprintsStore } from '@/store/sprints-store';
+import type { StackRoutes } from '@/types/navigation';
+
+export function RunDetailScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<StackRoutes, 'RunDetail'>) {
+  const run = useSprintsStore(({ sprints }) => sprints.find(({ id }) => id === route.params.id));
+  const deleted = !run;
+
+  useEffect(() => {
+    if (deleted) navigation.goBack();
+  }, [deleted, navigation]);
+
+  return (
+    <Screen title={run ? `${run.distance} m` : 'Sprint'} onBack={navigation.goBack}>
+      {run && <RunDetail key={run.id} run={run} />}
+    </Screen>
+  );
 }

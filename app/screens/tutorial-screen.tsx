@@ -1,5 +1,68 @@
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { StepDots } from '@/components/tutorial/step-dots';
+import { TutorialCard } from '@/components/tutorial/tutorial-card';
+import { PERMISSIONS_CARD, STEP_CARDS } from '@/components/tutorial/tutorial-cards';
+import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
+import { Typography } from '@/components/ui/typography';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useBackPress } from '@/hooks/use-back-press';
+import { requestCameraPermission } from '@/services/camera/camera-permission';
+import { requestMicrophonePermission } from '@/services/microphone/microphone';
+import { finishTutorial } from '@/store/usage-store';
 
 export function TutorialScreen() {
-  return <Screen title="Tutorial">{null}</Screen>;
+  const navigation = useAppNavigation();
+  const [step, setStep] = useState(0);
+  const [asking, setAsking] = useState(false);
+  const stepCard = STEP_CARDS.at(step);
+
+  function openSetup() {
+    finishTutorial();
+    navigation.popTo('Tabs', { screen: 'Time' });
+  }
+
+  const skip = () => (navigation.canGoBack() ? navigation.goBack() : openSetup());
+  const back = () => setStep(step - 1);
+  useBackPress(step > 0 ? back : skip);
+
+  async function askPermissions() {
+    setAsking(true);
+    // One prompt at a time. Setup explains a refusal or a failure, so neither stops the way there.
+    await requestCameraPermission().catch(() => {});
+    await requestMicrophonePermission().catch(() => {});
+    if (navigation.isFocused()) openSetup();
+  }
+
+  return (
+    <Screen
+      title="Tutorial"
+      onBack={step > 0 ? back : undefined}
+      accessory={
+        <Pressable
+          role="button"
+          onPress={skip}
+          className="-mr-2 min-h-[44px] justify-center px-2 active:opacity-70"
+        >
+          <Typography variant="label" tone="soft" maxFontSizeMultiplier={1.3}>
+            Skip
+          </Typography>
+        </Pressable>
+      }
+    >
+      <View aria-live="polite" className="flex-1">
+        <TutorialCard key={step} {...(stepCard ?? PERMISSIONS_CARD)} />
+      </View>
+      <View className="gap-4 p-4">
+        {stepCard && <StepDots current={step} count={STEP_CARDS.length} />}
+        <Button
+          label={stepCard ? 'Next' : 'Continue'}
+          disabled={asking && !stepCard}
+          onPress={stepCard ? () => setStep(step + 1) : askPermissions}
+        />
+      </View>
+    </Screen>
+  );
 }

@@ -11,6 +11,8 @@ import { readRecord, updateRecordInTurn } from './records';
 
 export const USAGE_KEY = 'usage';
 const SPRINT_PREFIX = 'sprint:';
+/** On a phone, multiGet compares each of its keys with all the others. */
+const READ_BATCH = 250;
 
 const entrySchema = z.object({
   sprint: sprintSchema,
@@ -56,11 +58,12 @@ async function readEntries() {
   const keys = (await keyValues.getAllKeys()).filter((key) => key.startsWith(SPRINT_PREFIX));
   const entries: Entry[] = [];
   const faults: RecordFault[] = [];
-  // The phone's multiGet rejects an empty list.
-  for (const [key, text] of keys.length > 0 ? await keyValues.multiGet(keys) : []) {
-    const { value, fault } = decode(text, entrySchema);
-    if (value && key === SPRINT_PREFIX + value.sprint.id) entries.push(value);
-    else if (text !== null) faults.push(fault ?? 'damaged');
+  for (let from = 0; from < keys.length; from += READ_BATCH) {
+    for (const [key, text] of await keyValues.multiGet(keys.slice(from, from + READ_BATCH))) {
+      const { value, fault } = decode(text, entrySchema);
+      if (value && key === SPRINT_PREFIX + value.sprint.id) entries.push(value);
+      else if (text !== null) faults.push(fault ?? 'damaged');
+    }
   }
   const counted = entries.reduce((most, { ordinal }) => Math.max(most, ordinal), keys.length);
   return { keys, entries, faults, counted };
@@ -142,7 +145,7 @@ export function createStore(): Store {
     const { keys, counted } = await readEntries();
     await catchUpUsage(counted);
     await raiseUsage(sprintsUsed);
-    if (keys.length > 0) await keyValues.multiRemove(keys);
+    await keyValues.multiRemove(keys);
     await photos.remove(await photos.list());
   }
 

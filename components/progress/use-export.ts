@@ -1,0 +1,33 @@
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { shareCsv } from '@/services/sharing/share-csv';
+import { failureReason } from '@/services/storage/failure-reason';
+import { notify } from '@/store/notice-store';
+import { useIsPro } from '@/store/pro-store';
+import type { Sprint } from '@/types/sprint';
+import { csvFileName, sprintsToCsv } from '@/utils/csv';
+
+// Android rejects a second share sheet while one is open.
+let sharing = false;
+
+async function share(runs: readonly Sprint[]) {
+  if (sharing) return;
+  sharing = true;
+  try {
+    await shareCsv(csvFileName(new Date()), sprintsToCsv(runs));
+  } catch (error) {
+    notify(`The export failed. ${failureReason(error)}`, 'error');
+  } finally {
+    sharing = false;
+  }
+}
+
+/** Shares the runs as CSV for Pro, and opens the Paywall for anyone else. */
+export function useExport(runs: readonly Sprint[]) {
+  const navigation = useAppNavigation();
+  const isPro = useIsPro();
+  return () => {
+    if (!isPro) navigation.navigate('Paywall');
+    else if (runs.length === 0) notify('There are no sprints to export yet.', 'error');
+    else void share(runs);
+  };
+}

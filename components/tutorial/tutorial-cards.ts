@@ -1,0 +1,42 @@
+import {
+  DragLineDrawing,
+  PermissionsDrawing,
+  PlacePhoneDrawing,
+  ReadyDrawing,
+  SayStartDrawing,
+  SprintThroughDrawing,
+} from './drawings';
+
+export const STEP_CARDS = [
+  {
+    title: 'Place the phone at the finish',
+    text: 'Stand it upright and steady, level with the finish line, 3 to 5 m from your lane and facing it.',
+    Drawing: PlacePhoneDrawing,
+  },
+  {
+    title: 'Drag the red line',
+    text: 'Move it onto the real finish line in the camera view, then choose your distance.',
+    Drawing: DragLineDrawing,
+  },
+  {
+    title: 'Rest, then tap Ready',
+    text: 'Ready lasts 5 minutes, so take your rest before you tap it. Then walk to the start.',
+    Drawing: ReadyDrawing,
+  },
+  {
+    title: 'Say START',
+    text: 'Shout it towards the phone and go as the word ends, not on the beep. The beep only tells you that you were heard.',
+    Drawing: SayStartDrawing,
+  },
+  {
+    title: 'Sprint through the line',
+    text: 'The camera stops the clock on your torso. Your time and photo finish are waiting when you walk back.',
+    Drawing: SprintThroughDrawing,
+  },
+];
+
+export const PERMISSIONS_CARD = {
+  title: 'Allow the camera and microphone',
+  text: 'The camera sees you finish, and the microphone hears START. No sound is kept, and no picture or sound leaves the phone.',
+  Drawing: PermissionsDrawing,
+};
