@@ -11,6 +11,14 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.phone.test.{ts,tsx}'],
+  // As in a phone build, React Compiler is on: it can break a worklet.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
+  setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'],
 });
 
 module.exports = {

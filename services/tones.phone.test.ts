@@ -1,0 +1,32 @@
+import { TONES } from '@/constants/tones';
+import { capture, outcome, startEachWithAPhone } from '@/testing/phone/phone';
+
+import { playTone } from './tones';
+
+startEachWithAPhone();
+
+it.each(Object.keys(TONES))(
+  'plays the %s at full level, and tells when it sounded',
+  async (name) => {
+    const { hz, durationMs } = TONES[name];
+    const soundedAtNs = await outcome(playTone(name));
+    const [{ wav, samples, ...played }] = capture.played;
+    expect(soundedAtNs).toBe(played.soundedAtNs);
+    // Speaker.kt reads the header by position.
+    const rate = new DataView(wav.buffer).getUint32(24, true);
+    expect(wav).toHaveLength(44 + 2 * samples.length);
+    expect(samples).toHaveLength((durationMs * rate) / 1000);
+    expect(Math.max(...samples)).toBeGreaterThan(32_000);
+    hz.forEach((pitch, index) => {
+      const length = samples.length / hz.length;
+      const note = samples.slice(index * length, (index + 1) * length);
+      const cycles = note.filter((sample, at) => sample > 0 && note[at - 1] <= 0).length;
+      expect(Math.abs(cycles - (pitch * length) / rate)).toBeLessThanOrEqual(1);
+    });
+  },
+);
+
+it('gives no time for a tone that did not sound', async () => {
+  capture.inCall = true;
+  await expect(playTone('go')).rejects.toThrow('speaker');
+});

@@ -1,0 +1,86 @@
+import { Platform } from 'react-native';
+import { WaveFile } from 'wavefile';
+
+import { createEmitter } from './fake-emitter';
+
+const UPTIME_NS = 3 * 86_400e9;
+/** An iOS tap gives 100 ms at a time, and the Android reader 50 ms. */
+const CHUNK_MS = Platform.OS === 'ios' ? 100 : 50;
+const INPUT_LATENCY_MS = 15;
+
+const events = createEmitter();
+let recorder = null;
+
+/** The true time, which Jest's fake timers move and the wall clock does not. */
+export const trueNs = () => UPTIME_NS + performance.now() * 1e6;
+
+const defaults = () => ({
+  /** Android only: how long the phone has slept since it booted. */
+  sleptNs: 7200e9,
+  cameraNamesBootClock: true,
+  onDeviceLocales: ['en-US'],
+  inCall: false,
+  stampErrorNs: 0,
+  speakerDelayMs: 130,
+  /** What the microphone hears at a true time, from -1 to 1. */
+  soundAt: (_ns) => 0,
+  played: [],
+});
+
+export const capture = {
+  ...defaults(),
+  listenerCount: events.count,
+  isRecording: () => recorder !== null,
+  reset() {
+    stop();
+    Object.assign(capture, defaults());
+  },
+  ring() {
+    capture.inCall = true;
+    if (!recorder) return;
+    stop();
+    events.emit('onMicrophoneLost');
+  },
+};
+
+function stop() {
+  clearInterval(recorder);
+  recorder = null;
+}
+
+function record(sampleRate) {
+  const firstNs = trueNs() - (CHUNK_MS + INPUT_LATENCY_MS) * 1e6;
+  const values = Int16Array.from(
+    { length: (sampleRate * CHUNK_MS) / 1000 },
+    (_, index) => capture.soundAt(firstNs + (index * 1e9) / sampleRate) * 32767,
+  );
+  const timestampNs = firstNs + capture.stampErrorNs;
+  events.emit('onMicrophoneChunk', { timestampNs, pcm: new Uint8Array(values.buffer) });
+}
+
+export const captureModule = {
+  addListener: events.addListener,
+  nowNs: trueNs,
+  async startMicrophone(sampleRate) {
+    if (capture.inCall) throw new Error('The microphone is in use.');
+    recorder ??= setInterval(() => record(sampleRate), CHUNK_MS);
+  },
+  stopMicrophone: async () => stop(),
+  async playSound(wav) {
+    if (capture.inCall) throw new Error('The speaker is not available.');
+    const soundedAtNs = trueNs() + capture.speakerDelayMs * 1e6;
+    capture.played.push({ wav, soundedAtNs, samples: new WaveFile(wav).getSamples() });
+    // iOS books the start ahead, while Android can tell it only afterwards.
+    if (Platform.OS === 'android') {
+      await new Promise((resolve) => setTimeout(resolve, capture.speakerDelayMs + 100));
+    }
+    return soundedAtNs;
+  },
+  ...Platform.select({
+    ios: { recognisesOnDevice: async (locale) => capture.onDeviceLocales.includes(locale) },
+    android: {
+      bootClockLeadNs: () => capture.sleptNs,
+      cameraUsesBootClock: () => capture.cameraNamesBootClock,
+    },
+  }),
+};

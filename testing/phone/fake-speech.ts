@@ -1,0 +1,111 @@
+import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { WaveFile } from 'wavefile';
+
+import { capture } from './fake-capture';
+import { createEmitter } from './fake-emitter';
+
+const ios = Platform.OS === 'ios';
+const events = createEmitter();
+let pending = [];
+
+const defaults = () => ({
+  microphone: 'granted',
+  /** iOS only. */
+  recognition: 'granted',
+  /** What the user answers when asked. */
+  answers: { microphone: 'granted', recognition: 'granted' },
+  prompts: [],
+  androidVersion: 14,
+  locales: ['de-DE', 'en-GB', 'en-US'],
+  /** Android only. */
+  installedLocales: ['en-US'],
+  answerDelayMs: 300,
+  /** Gives the readings of a clip with sound in it, `{ error }`, or null for no answer at all. */
+  hear: (_samples) => ['Start'],
+  /** Fails every request, as when Dictation is off. */
+  refusal: null,
+  requests: [],
+  sentToServer: 0,
+});
+
+export const speech = {
+  ...defaults(),
+  listenerCount: events.count,
+  emit: events.emit,
+  reset() {
+    cancel();
+    Object.assign(speech, defaults());
+  },
+};
+
+function cancel() {
+  pending.forEach(clearTimeout);
+  pending = [];
+}
+
+const response = (status) => ({ status, granted: status === 'granted' });
+
+function ask(name) {
+  speech.prompts.push(name);
+  if (speech[name] === 'undetermined') speech[name] = speech.answers[name];
+}
+
+function bothPermissions() {
+  const statuses = ios ? [speech.microphone, speech.recognition] : [speech.microphone];
+  return response(['denied', 'undetermined', 'granted'].find((one) => statuses.includes(one)));
+}
+
+function answerTo(samples) {
+  if (speech.microphone !== 'granted') return { error: 'not-allowed' };
+  if (speech.refusal) return { error: speech.refusal };
+  return samples.some((sample) => sample !== 0) ? speech.hear(samples) : { error: 'no-speech' };
+}
+
+export const speechModule = {
+  addListener: events.addListener,
+  getMicrophonePermissionsAsync: async () => response(speech.microphone),
+  getPermissionsAsync: async () => bothPermissions(),
+  async requestMicrophonePermissionsAsync() {
+    ask('microphone');
+    return response(speech.microphone);
+  },
+  async requestPermissionsAsync() {
+    ask(ios ? 'recognition' : 'microphone');
+    return bothPermissions();
+  },
+  async getSupportedLocales() {
+    // iOS calls every language installed, whether or not it has a model for it.
+    if (ios) return { locales: speech.locales, installedLocales: speech.locales };
+    if (speech.androidVersion < 13) return { locales: [], installedLocales: [] };
+    return { locales: speech.locales, installedLocales: speech.installedLocales };
+  },
+  ...(!ios && {
+    async androidTriggerOfflineModelDownload({ locale }) {
+      speech.installedLocales.push(locale);
+      return { status: 'download_success' };
+    },
+  }),
+  start(options) {
+    cancel();
+    const canStayLocal = ios
+      ? capture.onDeviceLocales.includes(options.lang)
+      : speech.androidVersion >= 13;
+    if (!options.requiresOnDeviceRecognition || !canStayLocal) speech.sentToServer++;
+    const wav = new WaveFile(new File(options.audioSource.uri).bytesSync());
+    const samples = wav.getSamples();
+    speech.requests.push({ ...options, format: wav.fmt, samples });
+    const answer = answerTo(samples);
+    const later = (name, body) => pending.push(events.emit(name, body, speech.answerDelayMs));
+    events.emit('audiostart', { uri: null });
+    if (!answer) return;
+    if (answer.error) later('error', answer);
+    else later('result', { isFinal: true, results: answer.map((transcript) => ({ transcript })) });
+    later('end');
+  },
+  abort() {
+    cancel();
+    events.emit('error', { error: 'aborted' });
+    events.emit('end', undefined, 200);
+  },
+};

@@ -1,0 +1,19 @@
+// Replaces the native edge, and nothing above it: VisionCamera's own hooks run for real.
+jest.mock('@/modules/sprint-capture', () => ({
+  SprintCapture: jest.requireActual('./fake-capture').captureModule,
+}));
+jest.mock('expo-speech-recognition', () => ({
+  ExpoSpeechRecognitionModule: jest.requireActual('./fake-speech').speechModule,
+}));
+jest.mock('react-native-nitro-modules', () => jest.requireActual('./fake-nitro'));
+jest.mock('react-native-worklets', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-worklets/src/mock'),
+  ...jest.requireActual('./fake-worklets').worklets,
+}));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-nitro-image', () =>
+  jest.requireActual('react-native-nitro-image/src/Images'),
+);
