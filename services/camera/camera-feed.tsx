@@ -97,6 +97,7 @@ export function CameraFeed({ active, request, locked, onEvent, onFault }: Camera
     };
   }, [link, active, device]);
 
+  // The first status comes half a second into the stream, by when the exposure has been found.
   useEffect(() => {
     const controller = camera.current?.controller;
     if (locked && streaming && controller) return holdCamera(controller);

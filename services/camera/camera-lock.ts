@@ -1,9 +1,6 @@
 import { Platform } from 'react-native';
 import { VisionCamera, type CameraController } from 'react-native-vision-camera';
 
-/** The tap on Ready shakes the phone, and the hand may shade the lens. */
-const SETTLE_MS = 1500;
-
 /**
  * Android has only `focusTo`. On iOS that call waits for each of the three to change, and gives up
  * without locking when one is already right, so there the present values are held.
@@ -26,13 +23,6 @@ const carryOn = () => {};
 
 /** Holds exposure, focus and white balance until the returned function is called. */
 export function holdCamera(controller: CameraController): () => void {
-  let held = false;
-  const timer = setTimeout(() => {
-    held = true;
-    lock(controller).catch(carryOn);
-  }, SETTLE_MS);
-  return () => {
-    clearTimeout(timer);
-    if (held) controller.resetFocus().catch(carryOn);
-  };
+  lock(controller).catch(carryOn);
+  return () => void controller.resetFocus().catch(carryOn);
 }

@@ -11,8 +11,6 @@ import type { CameraFault, WatchRequest } from '@/types/camera';
 import { createFrameWorklet, type FrameMessage, type FrameOrders } from './frame-worklet';
 
 const NS_PER_TICK = Platform.OS === 'ios' ? NS_PER_S : 1;
-const FIRST_FRAME_TIMEOUT_S = 8;
-const STALL_TIMEOUT_S = 3;
 
 type Listener = { onEvent(event: FrameEvent): void; onFault(fault: CameraFault): void };
 
@@ -33,7 +31,6 @@ export function createFrameLink(firstRequest: WatchRequest) {
   let stream = 0;
   let leadNs: number | null = null;
   let receive: ((message: FrameMessage) => void) | null = null;
-  let watchdog: ReturnType<typeof setInterval> | undefined;
 
   function publish() {
     sharedOrders.setBlocking(receive && { stream, request: { ...request }, leadNs });
@@ -41,7 +38,6 @@ export function createFrameLink(firstRequest: WatchRequest) {
 
   function close() {
     receive = null;
-    clearInterval(watchdog);
     publish();
   }
 
@@ -49,7 +45,6 @@ export function createFrameLink(firstRequest: WatchRequest) {
   function open(cameraId: string, listener: Listener) {
     const checkStamp = createStampCheck();
     let inDoubt = true;
-    let secondsLeft = FIRST_FRAME_TIMEOUT_S;
     const held: FrameEvent[] = [];
 
     function fail(fault: CameraFault) {
@@ -58,7 +53,6 @@ export function createFrameLink(firstRequest: WatchRequest) {
     }
 
     function takePulse(cameraNs: number) {
-      secondsLeft = STALL_TIMEOUT_S;
       const arrivedNs = nowNs();
       const leadsNs = leadNs === null ? possibleLeadsNs(cameraId) : [leadNs];
       // If none fits, the largest lead makes the stamp oldest, and an old stamp gets more chances.
@@ -81,8 +75,6 @@ export function createFrameLink(firstRequest: WatchRequest) {
       else held.push(message.event);
       if (receive && !inDoubt) held.splice(0).forEach((event) => listener.onEvent(event));
     };
-    // Counting ticks, unlike one long timeout, cannot mistake a busy thread for a dead camera.
-    watchdog = setInterval(() => --secondsLeft === 0 && fail('failed'), 1000);
     publish();
   }
 

@@ -82,6 +82,17 @@ it('asks once for the microphone, and on iOS for speech', async () => {
   );
 });
 
+if (Platform.OS === 'android') {
+  it('asks again after "Only this time", but once a launch', async () => {
+    speech.microphone = speech.answers.microphone = 'lapsed';
+    let relaunched;
+    jest.isolateModules(() => (relaunched = jest.requireActual('./microphone')));
+    expect(await relaunched.requestMicrophonePermission()).toBe('denied');
+    expect(await relaunched.requestMicrophonePermission()).toBe('denied');
+    expect(speech.prompts).toEqual(['microphone']);
+  });
+}
+
 it('asks for nothing more once the microphone is denied', async () => {
   Object.assign(speech, { microphone: 'denied', recognition: 'undetermined' });
   expect(await requestMicrophonePermission()).toBe('denied');

@@ -11,11 +11,14 @@ const FIRST_CHUNK_TIMEOUT_MS = 5000;
 
 /** A cancelled arming may close its microphone after the next one has opened. */
 let openCount = 0;
+let askedSinceLaunch = false;
 
 /** Also asks for speech recognition, which iOS keeps as a permission of its own. */
 export async function requestMicrophonePermission(): Promise<Permission> {
   let microphone = await Speech.getMicrophonePermissionsAsync();
-  if (microphone.status === 'undetermined') {
+  // Android reports an "Only this time" that has run out as denied, and is willing to ask again.
+  if (!microphone.granted && microphone.canAskAgain && !askedSinceLaunch) {
+    askedSinceLaunch = true;
     microphone = await Speech.requestMicrophonePermissionsAsync();
   }
   if (microphone.granted && (await Speech.getPermissionsAsync()).status === 'undetermined') {

@@ -10,6 +10,7 @@ const events = createEmitter();
 let pending = [];
 
 const defaults = () => ({
+  /** On Android also 'lapsed': refused once, or allowed only for an earlier launch. */
   microphone: 'granted',
   /** iOS only. */
   recognition: 'granted',
@@ -44,16 +45,21 @@ function cancel() {
   pending = [];
 }
 
-const response = (status) => ({ status, granted: status === 'granted' });
+function response(state) {
+  const status = state === 'lapsed' ? 'denied' : state;
+  return { status, granted: state === 'granted', canAskAgain: state !== 'denied' };
+}
 
 function ask(name) {
   speech.prompts.push(name);
-  if (speech[name] === 'undetermined') speech[name] = speech.answers[name];
+  if (['undetermined', 'lapsed'].includes(speech[name])) speech[name] = speech.answers[name];
 }
 
 function bothPermissions() {
   const statuses = ios ? [speech.microphone, speech.recognition] : [speech.microphone];
-  return response(['denied', 'undetermined', 'granted'].find((one) => statuses.includes(one)));
+  return response(
+    ['denied', 'lapsed', 'undetermined', 'granted'].find((one) => statuses.includes(one)),
+  );
 }
 
 function answerTo(samples) {
