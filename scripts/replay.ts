@@ -1,0 +1,78 @@
+import { Command, InvalidArgumentError } from 'commander';
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+import { DISTANCES } from '@/constants/distances';
+import { DEFAULT_SETTINGS, settingsSchema } from '@/types/settings';
+import { callerSchema, distanceSchema, lineXSchema } from '@/types/sprint';
+
+import { replayFile, type ReplayOptions } from './replay/replay-file';
+import { formatReport, shownOutcome, toReport } from './replay/report';
+import { writePhoto } from './replay/write-photo';
+
+const text = z.string().trim().toLowerCase().min(1);
+const number = text.transform(Number).pipe(z.number());
+const metres = text.transform((typed) => Number(typed.replace(/m$/, '')));
+
+const flag =
+  <Value>(schema: z.ZodType<Value>, expected: string) =>
+  (typed: string) => {
+    const parsed = schema.safeParse(typed);
+    if (!parsed.success) throw new InvalidArgumentError(`It must be ${expected}.`);
+    return parsed.data;
+  };
+
+/** npm runs scripts in the project's root, but paths are meant from where the user stands. */
+const fromUser = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
+
+async function replay(file: string, options: ReplayOptions & { photo?: string; json?: boolean }) {
+  const session = await replayFile(fromUser(file), options);
+  const crossing = shownOutcome(session)?.crossing;
+  if (options.photo && crossing) writePhoto(fromUser(options.photo), crossing.photo, options.line);
+  const report = toReport(session);
+  console.log(options.json ? JSON.stringify(report) : formatReport(report));
+}
+
+const { lastLineX, lastDistance, caller, sensitivity } = DEFAULT_SETTINGS;
+const command = new Command('npm run -s replay --')
+  .description('Times a recorded sprint with the engine that the app uses.')
+  .argument('<file>', 'a video, with or without sound, or sound alone')
+  .option(
+    '--line <x>',
+    'the finish line, from 0 (left) to 1',
+    flag(number.pipe(lineXSchema), 'a number from 0 to 1'),
+    lastLineX,
+  )
+  .option(
+    '--distance <metres>',
+    DISTANCES.join(', '),
+    flag(metres.pipe(distanceSchema), `one of ${DISTANCES.join(', ')}`),
+    lastDistance,
+  )
+  .option(
+    '--caller <where>',
+    'start or phone',
+    flag(text.pipe(callerSchema), 'start or phone'),
+    caller,
+  )
+  .option(
+    '--start-at <seconds>',
+    'the start itself, in place of the voice',
+    flag(number, 'a number of seconds'),
+  )
+  .option(
+    '--sensitivity <level>',
+    'low, medium or high',
+    flag(text.pipe(settingsSchema.shape.sensitivity), 'low, medium or high'),
+    sensitivity,
+  )
+  .option(
+    '--photo <file>',
+    'write the photo finish as a JPEG',
+    flag(z.string().min(1), 'a file name'),
+  )
+  .option('--json', 'print one line of JSON')
+  .showSuggestionAfterError(false)
+  .action(replay);
+
+command.parseAsync().catch((error: Error) => command.error(`error: ${error.message}`));
