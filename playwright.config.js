@@ -1,12 +1,8 @@
 const { defineConfig } = require('@playwright/test');
-const which = require('which');
+
+const executablePath = require('./scripts/chromium-path');
 
 const port = Number(process.env.E2E_PORT ?? 8765);
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
-    .map((name) => which.sync(name, { nothrow: true }))
-    .find(Boolean);
 
 module.exports = defineConfig({
   testDir: 'e2e',

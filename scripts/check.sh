@@ -1,0 +1,25 @@
+#!/usr/bin/env bash
+# Every check and test, installing the programs that they need.
+set -euo pipefail
+cd "$(dirname "$0")/.."
+export EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1 EXPO_UNSTABLE_HEADLESS=1
+
+missing=()
+command -v ffmpeg >/dev/null || missing+=(ffmpeg)
+node -e "process.exit(require('./scripts/chromium-path') ? 0 : 1)" || missing+=(chromium)
+if ((${#missing[@]})); then
+  as_root=()
+  ((EUID == 0)) || as_root=(sudo)
+  { command -v apt-get >/dev/null && "${as_root[@]}" apt-get update -qq &&
+    "${as_root[@]}" env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq "${missing[@]}"; } || {
+    echo "Install ${missing[*]}, then run this again. CHROMIUM_PATH can name any Chrome." >&2
+    exit 1
+  }
+fi
+
+npm run -s lint
+npm run -s typecheck
+npm run -s test:unit
+npm run -s build:phones
+npx tsx scripts/check-phone-bundles.ts
+npm run -s test:browser
