@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { TabBar } from '@/components/ui/tab-bar';
 import palette from '@/constants/palette.json';
+import { useSessionStore } from '@/store/session-store';
 import type { StackRoutes, TabRoutes } from '@/types/navigation';
 
 import { HistoryScreen } from './screens/history-screen';
@@ -20,8 +21,12 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.canvas } };
 
 function Tabs() {
+  const idle = useSessionStore((session) => session.state === 'idle');
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => idle && <TabBar {...props} />}
+    >
       <Tab.Screen name="Time" component={TimeScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Progress" component={ProgressScreen} />

@@ -7,15 +7,21 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { CrashBoundary } from '@/components/ui/crash-boundary';
 import { NoticeToast } from '@/components/ui/notice-toast';
+import { startCrashReports } from '@/services/crash-reports/crash-reports';
+import { loadStoredData } from '@/store/load-stored-data';
+import { startPro } from '@/store/pro-store';
+import { useUsageStore } from '@/store/usage-store';
 
 import { Navigator } from './navigator';
 
+startCrashReports();
 void SplashScreen.preventAutoHideAsync();
 
 export function Root() {
@@ -24,7 +30,13 @@ export function Root() {
     PlusJakartaSans_600SemiBold,
     PlusJakartaSans_700Bold,
   });
-  const ready = fontsLoaded || fontError !== null;
+  const [dataLoaded, setDataLoaded] = useState(false);
+  const tutorialDone = useUsageStore((state) => state.usage.tutorialDone);
+  const ready = dataLoaded && (fontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void Promise.all([loadStoredData(), startPro()]).finally(() => setDataLoaded(true));
+  }, []);
 
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -35,9 +47,11 @@ export function Root() {
       <View className="w-full max-w-[520px] flex-1 overflow-hidden">
         <GestureHandlerRootView>
           <SafeAreaProvider>
-            <BottomSheetModalProvider>
-              {ready && <Navigator firstLaunch={false} />}
-            </BottomSheetModalProvider>
+            <CrashBoundary>
+              <BottomSheetModalProvider>
+                {ready && <Navigator firstLaunch={!tutorialDone} />}
+              </BottomSheetModalProvider>
+            </CrashBoundary>
             <NoticeToast />
           </SafeAreaProvider>
         </GestureHandlerRootView>

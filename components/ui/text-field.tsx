@@ -3,15 +3,32 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import palette from '@/constants/palette.json';
 
+import { SheetInput } from './sheet-input';
 import { Typography } from './typography';
 
-export type TextFieldProps = TextInputProps & { label: string; hint?: string; error?: string };
+type TextFieldProps = TextInputProps & {
+  label: string;
+  /** For a field whose placeholder says the same. Screen readers still get the label. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  inSheet?: boolean;
+};
 
-export function TextField({ label, hint, error, className, ...input }: TextFieldProps) {
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  inSheet,
+  className,
+  ...input
+}: TextFieldProps) {
+  const Input = inSheet ? SheetInput : TextInput;
   return (
     <View className="gap-1.5">
-      <Typography variant="label">{label}</Typography>
-      <TextInput
+      {!hideLabel && <Typography variant="label">{label}</Typography>}
+      <Input
         aria-label={label}
         keyboardAppearance="dark"
         placeholderTextColor={palette['ink-soft']}

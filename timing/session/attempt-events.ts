@@ -2,7 +2,7 @@ import { NS_PER_S } from '@/constants/time';
 import type { Burst } from '@/types/audio';
 import type { Crossing } from '@/types/camera';
 
-import type { Attempt, Pairing, RunSetup } from './attempt';
+import { isListening, type Attempt, type Pairing, type RunSetup } from './attempt';
 import { judge } from './outcome';
 import { createCue, type StartSound } from './start-cue';
 import { findUnconfirmedRun } from './unconfirmed-run';
@@ -60,12 +60,11 @@ export function applyToAttempt(attempt: Attempt, event: AttemptEvent): Attempt {
   if (!attempt.watching) return attempt;
 
   const { armedNs, cues, countdownEndsNs, stoppedNs } = attempt;
-  const listening = stoppedNs === null && countdownEndsNs === null && cues[0]?.kind !== 'tone';
   switch (event.type) {
     case 'countdown':
       return cues.length === 0 ? { ...attempt, countdownEndsNs: event.endsNs } : attempt;
     case 'word':
-      return listening && event.endNs >= armedNs
+      return isListening(attempt) && event.endNs >= armedNs
         ? addCue(attempt, { kind: 'word', atNs: event.endNs }, event.nowNs)
         : attempt;
     case 'go-tone':

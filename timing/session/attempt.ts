@@ -25,3 +25,7 @@ export type Attempt = {
   watching: boolean;
   choice: Pairing | null;
 };
+
+/** Once a countdown has begun, the go tone is the only start. */
+export const isListening = ({ watching, stoppedNs, countdownEndsNs, cues }: Attempt) =>
+  watching && stoppedNs === null && countdownEndsNs === null && cues[0]?.kind !== 'tone';

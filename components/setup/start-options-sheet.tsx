@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Segmented } from '@/components/ui/segmented';
+import { Sheet } from '@/components/ui/sheet';
+import { TextField } from '@/components/ui/text-field';
+import { Typography } from '@/components/ui/typography';
+import { DEFAULT_COUNTDOWN_S, MAX_COUNTDOWN_S } from '@/constants/countdown';
+import { MAX_START_METRES, PRESET_START_METRES } from '@/constants/distances';
+import { changeSetup, useSetup } from '@/store/setup-store';
+import { typedMetresSchema } from '@/utils/start-metres';
+import { describeWait } from '@/utils/start-wording';
+
+import { CallerPicker } from './caller-picker';
+
+const METHODS = [
+  { value: 'voice', label: 'Voice' },
+  { value: 'countdown', label: 'Countdown' },
+] as const;
+
+const WAITS = [DEFAULT_COUNTDOWN_S, 30, 60, 120, MAX_COUNTDOWN_S].map((value) => ({
+  value,
+  label: describeWait(value),
+}));
+
+function StartMetresField() {
+  const { lastDistance, startMetres } = useSetup();
+  const [opening] = useState(startMetres[lastDistance]);
+  const [typed, setTyped] = useState(String(opening));
+
+  function change(text: string) {
+    setTyped(text);
+    // Typing 450 passes through 45, which must not be what stays.
+    const metres = typedMetresSchema.safeParse(text).data ?? opening;
+    changeSetup({ startMetres: { ...startMetres, [lastDistance]: metres } });
+  }
+
+  const valid = typedMetresSchema.safeParse(typed).success;
+  return (
+    <TextField
+      inSheet
+      label={`Metres from the ${lastDistance} m start to the phone`}
+      hint={`In a straight line. It is ${PRESET_START_METRES[lastDistance]} in lane 1 of an outdoor track.`}
+      error={
+        valid
+          ? undefined
+          : `Enter a number from 0 to ${MAX_START_METRES}. Until then it stays ${opening}.`
+      }
+      inputMode="decimal"
+      selectTextOnFocus
+      maxLength={10}
+      value={typed}
+      onChangeText={change}
+    />
+  );
+}
+
+export function StartOptionsSheet({ onClose }: { onClose(): void }) {
+  const setup = useSetup();
+  return (
+    <Sheet title="Start options" onClose={onClose}>
+      <Segmented
+        label="Start by"
+        options={METHODS}
+        value={setup.startMethod}
+        onChange={(startMethod) => changeSetup({ startMethod })}
+      />
+      {setup.startMethod === 'voice' ? (
+        <CallerPicker value={setup.caller} onChange={(caller) => changeSetup({ caller })} />
+      ) : (
+        <View className="gap-1.5">
+          <Typography variant="label">Wait after Ready</Typography>
+          <Segmented
+            label="Wait after Ready"
+            options={WAITS}
+            value={setup.countdownS}
+            onChange={(countdownS) => changeSetup({ countdownS })}
+          />
+          <Typography tone="soft">
+            A low tone says set and a high one go. Turn the volume up. The sound’s travel is taken
+            off the time.
+          </Typography>
+        </View>
+      )}
+      <StartMetresField />
+    </Sheet>
+  );
+}

@@ -1,0 +1,37 @@
+import { clsx } from 'clsx';
+import { Pressable } from 'react-native';
+
+import { Icon, type IconName } from './icon';
+import { Typography } from './typography';
+
+type ChipProps = {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+  spokenLabel?: string;
+  chosen?: boolean;
+};
+
+export function Chip({ label, onPress, icon, spokenLabel, chosen }: ChipProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel}
+      onPress={() => onPress()}
+      className={clsx(
+        'min-h-[44px] min-w-[44px] shrink flex-row items-center justify-center gap-1.5 rounded-control px-3 active:opacity-70',
+        chosen ? 'bg-ink' : 'bg-raised',
+      )}
+    >
+      {icon && <Icon name={icon} size={16} color={chosen ? 'canvas' : 'ink'} />}
+      <Typography
+        variant="caption"
+        tone={chosen ? 'inverse' : 'ink'}
+        numberOfLines={1}
+        className="shrink"
+      >
+        {label}
+      </Typography>
+    </Pressable>
+  );
+}

@@ -1,0 +1,44 @@
+import { MAX_COUNTDOWN_S } from '@/constants/countdown';
+import type { Settings } from '@/types/settings';
+import type { SprintDraft } from '@/types/sprint';
+
+import { formatSeconds, formatWait } from './format-time';
+
+const WALKING_M_PER_S = 1.2;
+const GETTING_SET_S = 20;
+
+export const describeWait = (seconds: number) =>
+  seconds < 60
+    ? `${seconds} s`
+    : seconds % 60 === 0
+      ? `${seconds / 60} min`
+      : `${formatWait(seconds)} min`;
+
+/** Long enough to walk to the start and get set, in tens of seconds. */
+export const walkingWaitS = (startMetres: number) =>
+  Math.min(MAX_COUNTDOWN_S, Math.ceil((startMetres / WALKING_M_PER_S + GETTING_SET_S) / 10) * 10);
+
+export function describeStartChoice({
+  startMethod,
+  caller,
+  countdownS,
+  startMetres,
+  lastDistance,
+}: Settings) {
+  const metres = startMetres[lastDistance];
+  const where = metres === 0 ? 'start at the phone' : `start ${metres} m away`;
+  if (startMethod === 'countdown') return `${describeWait(countdownS)} countdown, ${where}`;
+  return `${caller === 'start' ? 'Runner calls' : 'Called at phone'}, ${where}`;
+}
+
+export function describeTravel({
+  travelMs,
+  startMetres,
+  caller,
+}: Pick<SprintDraft, 'travelMs' | 'startMetres' | 'caller'>) {
+  if (travelMs === 0) return 'Start at the phone: nothing added for sound';
+  const amount = `${formatSeconds(Math.abs(travelMs))} s`;
+  return caller === 'start'
+    ? `Includes ${amount} for your voice to travel ${startMetres} m`
+    : `${amount} taken off for the ${caller ? 'call' : 'tone'} to travel ${startMetres} m`;
+}
