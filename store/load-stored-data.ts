@@ -11,8 +11,8 @@ import { loadUsage } from './usage-store';
 const SETTLE_MS = 200;
 
 const FAULT_NOTICES: Record<RecordFault, string> = {
-  damaged: 'Some saved data is damaged. It was left as it is, and everything else has loaded.',
-  newer: 'Some data was saved by a newer version of the app. Update the app to see it.',
+  damaged: 'Some saved data is damaged. The rest has loaded.',
+  newer: 'Some data is from a newer version. Update the app to see it.',
 };
 
 const reportFailure = (error: unknown) =>

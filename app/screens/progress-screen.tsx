@@ -19,7 +19,6 @@ export function ProgressScreen() {
   const runs = runsOf(sprints, distance, athlete);
   const best = personalBest(runs, distance, athlete);
   const exportRuns = useExport(runs);
-  const whose = athlete === null ? '' : ` for ${athlete}`;
 
   return (
     <Screen
@@ -53,7 +52,7 @@ export function ProgressScreen() {
         ListEmptyComponent={
           <EmptyState
             icon="trending-up-outline"
-            message={`No ${distance} m sprints${whose} yet – time one to start the trend.`}
+            message={`No ${distance} m sprints yet – time one to start the trend.`}
           />
         }
         renderItem={({ item: run }) => (

@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
+import { discardSharedCsv } from '@/services/sharing/share-csv';
 import { notify } from '@/store/notice-store';
 
 type ConfirmDeleteProps = {
@@ -22,10 +23,13 @@ export function ConfirmDelete({
 }: ConfirmDeleteProps) {
   function confirm() {
     onClose();
-    onDelete().then(
-      () => notify(done),
-      (error: Error) => notify(`Deleting failed. ${error.message}`, 'error'),
-    );
+    // The last exported file holds names and notes too.
+    onDelete()
+      .then(discardSharedCsv)
+      .then(
+        () => notify(done),
+        (error: Error) => notify(`Deleting failed. ${error.message}`, 'error'),
+      );
   }
 
   return (

@@ -40,7 +40,7 @@ export function RunDetail({ run }: { run: Sprint }) {
       {confirming && (
         <ConfirmDelete
           title="Delete this sprint?"
-          message={`The ${formatSeconds(run.timeMs)} over ${run.distance} m goes for good, with its photo and note.`}
+          message={`The ${formatSeconds(run.timeMs)} over ${run.distance}\u00A0m goes for good, with its photo and note.`}
           action="Delete sprint"
           done="Sprint deleted."
           onDelete={() => deleteSprint(run.id)}

@@ -36,7 +36,7 @@ export function RunSummary({ run, best }: { run: Sprint; best: Sprint | null }) 
     <View className="items-center gap-1">
       <Typography
         maxFontSizeMultiplier={1}
-        className="font-heavy"
+        variant="title"
         style={{ fontSize: 64, lineHeight: 76, fontVariant: ['tabular-nums'] }}
       >
         {formatSeconds(run.timeMs)}

@@ -41,7 +41,7 @@ export function AthleteFilter({ names, value, onChange }: AthleteFilterProps) {
                     chosen && 'bg-hairline',
                   )}
                 >
-                  <Typography variant="label" className="flex-1">
+                  <Typography variant="label" className="min-w-0 flex-1">
                     {athleteLabel(athlete)}
                   </Typography>
                   {chosen && <Icon name="checkmark" />}

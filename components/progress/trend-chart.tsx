@@ -33,7 +33,10 @@ function Dot({ isBest }: { isBest: boolean }) {
   return (
     <View className="items-center justify-center" style={{ width: DOT_BOX, height: DOT_BOX }}>
       <View
-        className={clsx('rounded-full', isBest ? 'size-full bg-good' : 'size-1.5 bg-accent-light')}
+        className={clsx(
+          'rounded-full',
+          isBest ? 'size-full bg-good' : 'size-[6px] bg-accent-light',
+        )}
       />
     </View>
   );
@@ -51,8 +54,8 @@ function Plot({ trend: { points, ticksMs }, bestId, width }: TrendChartProps & {
   const span = width - DOT_BOX;
   const data = points.map(({ run, x }, index) => ({
     value: run.timeMs - ticksMs[0],
-    // The gap to the next point, which puts each run at its date.
-    spacing: ((points[index + 1]?.x ?? 1) - x) * span,
+    // The gap to the next point, which puts each run at its date. The last gap makes room for its dot.
+    spacing: index + 1 < points.length ? (points[index + 1].x - x) * span : DOT_BOX,
     customDataPoint: () => <Dot isBest={run.id === bestId} />,
   }));
   return (

@@ -4,7 +4,6 @@ import { ConfirmDelete } from '@/components/history/confirm-delete';
 import { useExport } from '@/components/progress/use-export';
 import { Badge } from '@/components/ui/badge';
 import { Typography } from '@/components/ui/typography';
-import { discardSharedCsv } from '@/services/sharing/share-csv';
 import { useIsPro } from '@/store/pro-store';
 import { deleteAllData, useSprintsStore } from '@/store/sprints-store';
 import { countOf } from '@/utils/count-of';
@@ -41,7 +40,7 @@ export function DataSettings() {
           message={`This deletes ${stored} and every photo, name and note, for good. ${kept}`}
           action="Delete everything"
           done="All data deleted."
-          onDelete={() => deleteAllData().then(discardSharedCsv)}
+          onDelete={deleteAllData}
           onClose={() => setConfirming(false)}
         />
       )}

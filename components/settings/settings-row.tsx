@@ -29,7 +29,7 @@ export function SettingsRow({
       className="min-h-[56px] flex-row items-center gap-3 rounded-card bg-surface px-4 py-2 active:opacity-70"
     >
       <Icon name={icon} size={20} color={tone} />
-      <Typography variant="label" tone={tone} className="flex-1">
+      <Typography variant="label" tone={tone} className="min-w-0 flex-1">
         {label}
       </Typography>
       {children}

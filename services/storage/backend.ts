@@ -14,7 +14,6 @@ export const backend: Backend = {
       folder().create({ idempotent: true });
       await new File(uri).copy(new File(folder(), name), { overwrite: true });
     },
-    // The folder itself always stays, because it carries the mark that keeps it out of iCloud.
     async remove(names) {
       for (const name of names) {
         const photo = new File(folder(), name);

@@ -1,0 +1,36 @@
+import fc from 'fast-check';
+
+import { makeRun } from '@/services/storage/testing/runs';
+
+import { personalBest } from './records';
+import { MAX_TREND_POINTS, trendOf } from './trend';
+
+const onDay = (day, fields = {}) =>
+  makeRun({ startedAt: new Date(Date.UTC(2026, 0, day)).toISOString(), ...fields });
+
+test('counted runs are spaced by their dates', () => {
+  const runs = [onDay(11), onDay(5, { finishMethod: 'manual' }), onDay(2), onDay(1)];
+  expect(trendOf(runs).points.map(({ x }) => x)).toEqual([0, 0.1, 1]);
+});
+
+test('one run sits in the middle, and no counted run gives no trend', () => {
+  expect(trendOf([onDay(1)])).toMatchObject({ points: [{ x: 0.5 }], ticksMs: [12_400, 12_450] });
+  expect(trendOf([onDay(1, { countsForRecords: false })])).toBeNull();
+});
+
+test('any history fits its axis, in few points that include the PB', () => {
+  const entry = fc.tuple(fc.integer({ min: 1, max: 900 }), fc.integer({ min: 3000, max: 120_000 }));
+  fc.assert(
+    fc.property(fc.array(entry, { minLength: 1, maxLength: 200, size: 'max' }), (entries) => {
+      const runs = entries.map(([day, timeMs]) => onDay(day, { timeMs }));
+      const { points, ticksMs } = trendOf(runs);
+      const times = points.map(({ run }) => run.timeMs);
+      expect(points.length).toBeLessThanOrEqual(MAX_TREND_POINTS);
+      expect(points.map(({ run }) => run)).toContain(personalBest(runs, 100, null));
+      expect(ticksMs.length).toBeLessThanOrEqual(5);
+      expect(ticksMs[0]).toBeLessThanOrEqual(Math.min(...times));
+      expect(ticksMs.at(-1)).toBeGreaterThanOrEqual(Math.max(...times));
+    }),
+    { seed: 1 },
+  );
+});
