@@ -1,6 +1,7 @@
 import type { CameraStatus, Frame, WatchRequest } from '@/types/camera';
 
 import { createWatcher, watchFrame, type CrossingWindow } from './finish/watcher';
+import { createMovementMonitor, watchForMove } from './scene/movement';
 import { createStatusMeter, measureStatus } from './scene/status';
 
 export type FrameEvent =
@@ -10,7 +11,7 @@ export type FrameEvent =
 
 export function createFramePipeline() {
   'worklet';
-  return { watcher: createWatcher(), meter: createStatusMeter() };
+  return { watcher: createWatcher(), meter: createStatusMeter(), monitor: createMovementMonitor() };
 }
 
 export type FramePipeline = ReturnType<typeof createFramePipeline>;
@@ -23,6 +24,9 @@ export function processFrame(
   emit: (event: FrameEvent) => void,
 ) {
   'worklet';
+  const { placement } = request;
+  const movedNs = watchForMove(pipeline.monitor, frame, placement);
+  if (movedNs !== null) emit({ kind: 'moved', timestampNs: movedNs, placement });
   const window = request.watching ? watchFrame(pipeline.watcher, frame, request) : null;
   if (window) emit({ kind: 'window', window });
   const status = measureStatus(pipeline.meter, frame);

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { runSampleCamera } from '@/services/sample/sample-player';
 import { createFramePipeline, processFrame, type FramePipeline } from '@/timing/frame-pipeline';
 import type { CameraFault, Frame } from '@/types/camera';
-import type { CameraFeedProps } from '@/types/capture';
+import type { CameraFeedProps, CaptureSource } from '@/types/capture';
 
 import { createPreview, type FrameSink } from './browser-frames';
 import { lockWebcam, runWebcam } from './webcam';
@@ -13,6 +13,8 @@ const COVER = { position: 'absolute', width: '100%', height: '100%', objectFit: 
 /** The preview is painted from the very frames that are timed, so the two cannot disagree. */
 export function CameraFeed({ source, active, request, locked, onEvent, onFault }: CameraFeedProps) {
   const canvas = useRef<HTMLCanvasElement>(null);
+  // It outlasts a pause, so that a move made while the camera was off is noticed.
+  const pipelines = useRef<Partial<Record<CaptureSource, FramePipeline>>>({});
   const [track, setTrack] = useState<MediaStreamTrack | null>(null);
   const handleFrame = useEffectEvent((pipeline: FramePipeline, frame: Frame) =>
     processFrame(pipeline, frame, request, onEvent),
@@ -24,7 +26,8 @@ export function CameraFeed({ source, active, request, locked, onEvent, onFault }
     const stopper = new AbortController();
     const { signal } = stopper;
     const preview = createPreview(canvas.current);
-    const pipeline = createFramePipeline();
+    const pipeline = pipelines.current[source] ?? createFramePipeline();
+    pipelines.current = { [source]: pipeline };
     const sink: FrameSink = {
       show: (video) => signal.aborted || preview.show(video),
       deliver: (frame) => signal.aborted || handleFrame(pipeline, frame),

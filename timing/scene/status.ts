@@ -6,8 +6,8 @@ const PERIOD_NS = 0.5 * NS_PER_S;
 const RESTART_NS = NS_PER_S;
 const GRID = 12;
 /** Mean brightness out of 255. The two differ so that dusk does not make the banner flicker. */
-const DARK_BELOW = 45;
-const LIGHT_ABOVE = 55;
+const DARK_BELOW = 60;
+const LIGHT_ABOVE = 70;
 
 export type StatusMeter = { sinceNs: number; lastNs: number; frames: number; lowLight: boolean };
 

@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+
+import { createMovementMonitor, watchForMove } from './movement';
+import { blotches, frameOf, track } from './testing/views';
+
+const scene = track();
+const shifted = (view, right, down) => (x, y) => view(x + right, y + down);
+const between = (fromS, toS, view) => (s) => (s >= fromS && s < toS ? view : scene);
+const from = (fromS, view) => between(fromS, Infinity, view);
+const pattern = blotches(0.06, 9);
+const checkedShirt = (x, y) => 40 + 120 * pattern(x, y);
+
+/** Films `viewAt(seconds)` at 5 fps, and lists each move's stamp and when it was reported. */
+function film(seconds, viewAt, { placementAt = () => 1, monitor = createMovementMonitor() } = {}) {
+  const moves = [];
+  const frames = new Map();
+  for (let tick = 0; tick <= seconds * 5; tick++) {
+    const view = viewAt(tick / 5);
+    if (!frames.has(view)) frames.set(view, frameOf(view, 0));
+    const frame = { ...frames.get(view), timestampNs: tick * 2e8 };
+    const movedNs = watchForMove(monitor, frame, placementAt(tick / 5));
+    if (movedNs !== null) moves.push({ beganS: movedNs / 1e9, reportedS: tick / 5 });
+  }
+  return moves;
+}
+
+describe('a move', () => {
+  it('is reported once, a second later, and stamped with the last view in place', () => {
+    expect(film(20, from(3, shifted(scene, 0.1, 0)))).toEqual([{ beganS: 2.8, reportedS: 4 }]);
+  });
+
+  it('is found in any direction, however much plain sky there is', () => {
+    const percent = fc.integer({ min: 8, max: 30 });
+    const direction = fc.constantFrom([1, 0], [-1, 0], [0, 1], [0, -1], [1, 1]);
+    const horizon = fc.integer({ min: 3, max: 12 });
+    fc.assert(
+      fc.property(fc.nat(99), horizon, percent, direction, (seed, tenths, size, [right, down]) => {
+        const view = track(seed, tenths / 10);
+        const moved = shifted(view, (right * size) / 100, (down * size) / 100);
+        expect(film(8, (s) => (s < 1 ? view : moved))).toMatchObject([{ beganS: 0.8 }]);
+      }),
+      { seed: 5, numRuns: 25 },
+    );
+  });
+
+  it('is found when the phone falls on its face', () => {
+    const ground = () => 12;
+    expect(film(10, from(2, ground))).toEqual([{ beganS: 1.8, reportedS: 8 }]);
+  });
+
+  it('is found when the phone slides slowly', () => {
+    expect(film(20, (s) => shifted(scene, Math.min(0.01 * s, 0.1), 0))).toHaveLength(1);
+  });
+
+  it('is found when it happened while the camera was off', () => {
+    const monitor = createMovementMonitor();
+    film(2, () => scene, { monitor });
+    const frame = frameOf(shifted(scene, 0.2, 0), 0);
+    const answers = [60, 60.5, 61].map((s) =>
+      watchForMove(monitor, { ...frame, timestampNs: s * 1e9 }, 1),
+    );
+    expect(answers).toEqual([null, null, 2e9]);
+  });
+
+  it('is found when the frame turns on its side, but not when it only changes size', () => {
+    const monitor = createMovementMonitor();
+    film(2, () => scene, { monitor });
+    for (const s of [2.5, 3, 3.5, 4]) {
+      expect(watchForMove(monitor, frameOf(scene, s * 1e9, 360, 640), 1)).toBeNull();
+    }
+    expect(watchForMove(monitor, frameOf(scene, 5e9, 320, 180), 1)).toBe(4e9);
+  });
+
+  it('is judged against the new view after a new placement', () => {
+    const views = [scene, shifted(scene, 0.2, 0), shifted(scene, 0.4, 0)];
+    const placementAt = (s) => (s < 8 ? 1 : 2);
+    const moves = film(24, (s) => views[s < 2 ? 0 : s < 20 ? 1 : 2], { placementAt });
+    expect(moves.map(({ beganS }) => beganS)).toEqual([1.8, 19.8]);
+  });
+});
+
+describe('no move is reported for', () => {
+  const clouds = blotches(0.12, 3);
+  const highHorizon = track(1, 1.1);
+  const cloudySky = (s) => (x, y) =>
+    y < 1.1 ? 130 + 120 * clouds(x + 0.01 * s, y) : highHorizon(x, y);
+
+  it.each([
+    ['a tap that rocks the phone', between(2, 2.7, shifted(scene, 0.1, 0.05))],
+    ['a few pixels of drift', from(2, shifted(scene, 0.01, 0.006))],
+    ['the exposure falling', from(2, (x, y) => 0.3 * scene(x, y))],
+    ['the exposure rising until the sky burns out', from(2, (x, y) => 1.7 * scene(x, y))],
+    ["a cloud's shadow", from(2, (x, y) => scene(x, y) * (0.7 + 0.3 * Math.tanh(8 * x - 4)))],
+    ['clouds drifting over most of the view', cloudySky],
+    ['a hand over the lens for 5 s', between(2, 7, () => 25)],
+    [
+      'someone standing still before most of it',
+      between(2, 7, (x, y) => (x < 0.7 ? checkedShirt(x, y) : scene(x, y))),
+    ],
+    [
+      'someone swaying before all of it',
+      (s) => between(2, 7, shifted(checkedShirt, 0.08 * Math.sin(2 * s), 0))(s),
+    ],
+    [
+      'a placement made while the phone was still swinging',
+      (s) => between(0, 1, track(5 * s + 2))(s),
+    ],
+  ])('%s', (_, viewAt) => {
+    expect(film(20, viewAt)).toEqual([]);
+  });
+});
+
+it('reads padded rows, and keeps its buffers from one placement to the next', () => {
+  const padded = (view, s) => ({
+    ...frameOf((x, y) => (x < 0.75 ? view(x / 0.75, y / 0.75) : 0), s * 1e9, 240, 320),
+    width: 180,
+  });
+  const monitor = createMovementMonitor();
+  watchForMove(monitor, padded(scene, 0), 1);
+  const { patches } = monitor.views.placed;
+  const answers = [1, 1.5, 2, 2.5, 3].map((s) =>
+    watchForMove(monitor, padded(s < 2 ? scene : shifted(scene, 0.1, 0), s), 2),
+  );
+  expect(answers).toEqual([null, null, null, null, 1.5e9]);
+  expect(monitor.views.placed.patches).toBe(patches);
+});
