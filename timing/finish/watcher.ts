@@ -1,56 +1,156 @@
-import { NS_PER_S } from '@/constants/time';
-import type { FinishLine, Frame, Plane } from '@/types/camera';
+import { NS_PER_MS } from '@/constants/time';
+import type { FinishLine, Frame } from '@/types/camera';
 
-const THRESHOLDS = { low: 0.35, medium: 0.25, high: 0.15 };
-const ROWS = 96;
-const RUNNER_ROWS = 24;
-const CHANGE_LEVEL = 25;
-const QUIET_NS = 0.7 * NS_PER_S;
+import { type Band, createBand, readBand } from './band';
+import { copyThinned, createStore, forgetBefore, type FrameStore, keepFrame } from './frame-store';
+import { advanceTrigger, type BandEvent, CLAIM_NS, createTrigger, type Trigger } from './trigger';
+
+/** After a longer gap the frames kept say nothing about the next one. */
+const MAX_GAP_NS = 1000 * NS_PER_MS;
+/** The front of a torso comes at most this long before the peak, even at a slow walk. */
+const LOOK_BACK_NS = 600 * NS_PER_MS;
+/** Neighbouring windows time one crossing slightly differently, and must not both disown it. */
+const CLAIM_OVERLAP_NS = 10 * NS_PER_MS;
+
+/** Sketches are frames with most rows left out. They reach back to before a walker came. */
+const SKETCHES = {
+  maxRows: 320,
+  minRows: 180,
+  maxPixels: 320_000,
+  spanNs: 2200 * NS_PER_MS,
+  kept: 56,
+  bytes: 26e6,
+  sent: 32,
+  reachNs: 120 * NS_PER_MS,
+};
+/** Photos are whole frames, needed only around the crossing, which shortly precedes the peak. */
+const PHOTOS = { kept: 24, bytes: 34e6, sentShare: 0.6, leadNs: 25e6, reachNs: 60 * NS_PER_MS };
 
 /** What the frame thread hands on. Plain data that owns its buffers. */
-export type CrossingWindow = { timestampNs: number; photo: Frame };
+export type CrossingWindow = {
+  lineX: number;
+  /** The band's own interpolated time. */
+  onsetNs: number;
+  peakNs: number;
+  /** Windows share frames but not this span, so that a crossing is reported by one of them. */
+  fromNs: number;
+  untilNs: number;
+  /** Oldest first, with every `rowStep`-th row of the frames. */
+  sketches: Frame[];
+  rowStep: number;
+  photos: Frame[];
+};
 
-export type Watcher = { key: string; background: Float32Array; hits: number; lastHitNs: number };
+type Watch = {
+  layout: string;
+  lineX: number;
+  band: Band;
+  trigger: Trigger;
+  sketches: FrameStore;
+  photos: FrameStore;
+  claimedUntilNs: number;
+};
 
-function copyPlane(plane: Plane): Plane {
+export type Watcher = { watch: Watch | null };
+
+function describeLayout({ width, height, fullRange, luma, cb }: Frame) {
   'worklet';
-  return { ...plane, data: plane.data.slice() };
+  const strides = `${luma.bytesPerRow} ${luma.bytesPerSample} ${cb.bytesPerRow} ${cb.bytesPerSample}`;
+  return `${width} ${height} ${fullRange} ${strides}`;
+}
+
+function sketchRowStep({ width, height }: Frame) {
+  'worklet';
+  const rows = Math.min(SKETCHES.maxRows, Math.max(SKETCHES.minRows, SKETCHES.maxPixels / width));
+  return Math.ceil(height / rows);
+}
+
+function beginWatch(frame: Frame, lineX: number, previous: Watch | null): Watch {
+  'worklet';
+  const layout = describeLayout(frame);
+  const reused = previous?.layout === layout ? previous : null;
+  const rowStep = sketchRowStep(frame);
+  const sketches = reused?.sketches ?? createStore(frame, rowStep, SKETCHES.kept, SKETCHES.bytes);
+  const photos = reused?.photos ?? createStore(frame, 1, PHOTOS.kept, PHOTOS.bytes);
+  forgetBefore(sketches, Infinity);
+  forgetBefore(photos, Infinity);
+  const trigger = createTrigger(frame.timestampNs);
+  const claimedUntilNs = frame.timestampNs;
+  return { layout, lineX, band: createBand(), trigger, sketches, photos, claimedUntilNs };
+}
+
+function sketchFocus(momentsNs: number[]) {
+  'worklet';
+  return { momentsNs, reachNs: SKETCHES.reachNs, falloff: 1 };
+}
+
+function photoFocus(momentsNs: number[]) {
+  'worklet';
+  const earlierNs = [];
+  for (const momentNs of momentsNs) earlierNs.push(momentNs - PHOTOS.leadNs);
+  return { momentsNs: earlierNs, reachNs: PHOTOS.reachNs, falloff: 3 };
+}
+
+function keep({ sketches, photos, trigger }: Watch, frame: Frame) {
+  'worklet';
+  const momentsNs = [frame.timestampNs];
+  for (const event of trigger.events) momentsNs.push(event.peakNs);
+  forgetBefore(sketches, frame.timestampNs - SKETCHES.spanNs);
+  forgetBefore(photos, Math.min(...momentsNs) - LOOK_BACK_NS / 2);
+  keepFrame(sketches, frame, sketchFocus(momentsNs));
+  keepFrame(photos, frame, photoFocus(momentsNs));
+}
+
+function cutWindow(watch: Watch, { onsetNs, peakNs }: BandEvent, untilNs: number): CrossingWindow {
+  'worklet';
+  const { lineX, sketches, photos } = watch;
+  const fromNs = Math.max(watch.claimedUntilNs - CLAIM_OVERLAP_NS, peakNs - LOOK_BACK_NS);
+  watch.claimedUntilNs = untilNs;
+  const photoCount = Math.ceil(PHOTOS.sentShare * photos.capacity);
+  return {
+    lineX,
+    onsetNs,
+    peakNs,
+    fromNs,
+    untilNs,
+    sketches: copyThinned(sketches.frames, SKETCHES.sent, sketchFocus([peakNs])),
+    rowStep: sketches.rowStep,
+    photos: copyThinned(photos.frames, photoCount, photoFocus([peakNs])),
+  };
 }
 
 export function createWatcher(): Watcher {
   'worklet';
-  return { key: '', background: new Float32Array(ROWS), hits: 0, lastHitNs: -Infinity };
+  return { watch: null };
 }
 
+/** Hands on an event whose tail the end of the stream has cut short. */
+export function flushWatcher({ watch }: Watcher): CrossingWindow | null {
+  'worklet';
+  if (!watch || watch.trigger.events.length === 0) return null;
+  return cutWindow(watch, watch.trigger.events.splice(0)[0], watch.trigger.lastNs);
+}
+
+/** Call on every frame. Returns the frames around a change on the line, 0.3 s after it. */
 export function watchFrame(
   watcher: Watcher,
   frame: Frame,
   line: FinishLine,
 ): CrossingWindow | null {
   'worklet';
-  const { luma, timestampNs } = frame;
-  const key = `${frame.width} ${frame.height} ${line.lineX}`;
-  const x = Math.round(line.lineX * (frame.width - 1)) * luma.bytesPerSample;
-  let changed = 0;
-  for (let row = 0; row < ROWS; row++) {
-    const value = luma.data[Math.floor((row * frame.height) / ROWS) * luma.bytesPerRow + x];
-    if (key !== watcher.key) watcher.background[row] = value;
-    if (Math.abs(value - watcher.background[row]) > CHANGE_LEVEL) changed++;
-    watcher.background[row] += Math.sign(value - watcher.background[row]);
+  let { watch } = watcher;
+  let intervalNs = watch ? frame.timestampNs - watch.trigger.lastNs : 0;
+  let interrupted = null;
+  const isContinuous = intervalNs >= 0 && intervalNs <= MAX_GAP_NS;
+  if (!isContinuous || watch?.lineX !== line.lineX || watch.layout !== describeLayout(frame)) {
+    interrupted = flushWatcher(watcher);
+    watch = watcher.watch = beginWatch(frame, line.lineX, watch);
+    intervalNs = 0;
+  } else if (intervalNs === 0) {
+    return null;
   }
-  watcher.key = key;
-  watcher.hits = changed / RUNNER_ROWS >= THRESHOLDS[line.sensitivity] ? watcher.hits + 1 : 0;
-  if (watcher.hits < 2) return null;
-  const isNew = Math.abs(timestampNs - watcher.lastHitNs) > QUIET_NS;
-  watcher.lastHitNs = timestampNs;
-  if (!isNew) return null;
-  const planes = { luma: copyPlane(luma), cb: copyPlane(frame.cb), cr: copyPlane(frame.cr) };
-  return { timestampNs, photo: { ...frame, ...planes } };
-}
-
-/** Hands on whatever is still held when the stream ends. */
-export function flushWatcher(watcher: Watcher): CrossingWindow | null {
-  'worklet';
-  watcher.key = '';
-  return null;
+  keep(watch, frame);
+  const reading = readBand(watch.band, frame, line.lineX, intervalNs);
+  const event = advanceTrigger(watch.trigger, frame.timestampNs, reading, line.sensitivity);
+  return event ? cutWindow(watch, event, event.peakNs + CLAIM_NS) : interrupted;
 }

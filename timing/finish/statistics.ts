@@ -1,0 +1,52 @@
+/** The value that `share` of the others lie below. NaN for an empty list. */
+export function quantile(values: ArrayLike<number>, share: number): number {
+  const sorted = Float64Array.from(values).sort();
+  const at = share * (sorted.length - 1);
+  const below = Math.floor(at);
+  return sorted[below] + (at - below) * (sorted[Math.ceil(at)] - sorted[below]);
+}
+
+export const median = (values: ArrayLike<number>) => quantile(values, 0.5);
+
+export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+export const clamp = (value: number, low: number, high: number) =>
+  Math.max(low, Math.min(high, value));
+
+/** The integers from `from` up to, and without, `until`. */
+export const range = (from: number, until: number) =>
+  Array.from({ length: Math.max(0, until - from) }, (_, i) => from + i);
+
+export function leastBy<T>(items: T[], cost: (item: T) => number): T {
+  const costs = items.map(cost);
+  return items[costs.indexOf(Math.min(...costs))];
+}
+
+/** A straight line through points, which up to a quarter of them cannot pull away (Theil-Sen). */
+export function fitLine(points: { x: number; y: number }[]): { slope: number; intercept: number } {
+  const slopes = points.flatMap((a, i) =>
+    points.slice(i + 1).map((b) => (b.y - a.y) / (b.x - a.x)),
+  );
+  const slope = median(slopes);
+  return { slope, intercept: median(points.map(({ x, y }) => y - slope * x)) };
+}
+
+export const mean = (values: number[]) => sum(values) / values.length;
+
+/** The run of values with the greatest sum: it bridges small dips and ends at large ones. */
+export function heaviestStretch(values: number[]): { from: number; until: number } {
+  let best = { from: 0, until: 1 };
+  let [most, from, gathered] = [0, 0, 0];
+  for (let i = 0; i < values.length; i++) {
+    if (gathered <= 0) {
+      from = i;
+      gathered = 0;
+    }
+    gathered += values[i];
+    if (gathered > most) {
+      most = gathered;
+      best = { from, until: i + 1 };
+    }
+  }
+  return best;
+}

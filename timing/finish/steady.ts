@@ -1,0 +1,134 @@
+import { NS_PER_S } from '@/constants/time';
+import type { Frame } from '@/types/camera';
+
+import { leastBy, median, range, sum } from './statistics';
+import type { CrossingWindow } from './watcher';
+
+/** A sketch, with what it takes to make it look like the one at the peak. */
+export type Shot = {
+  frame: Frame;
+  /** Seconds after the peak. */
+  time: number;
+  /** Where the scene has moved to, in pixels and in sketch rows. */
+  shiftX: number;
+  shiftY: number;
+  /** Undoes a change of exposure. */
+  gain: number;
+};
+
+/** The view is compared in upright strips, since a person hides a few and a knock moves them all. */
+const STRIPS = 8;
+const POINTS_PER_STRIP = 64;
+/** The most that a hand-held phone drifts within a window, as a share of the frame. */
+const MAX_DRIFT = 0.04;
+/** Larger differences count no more, so that the runner does not steer the match. */
+const MAX_DIFFERENCE = 24;
+const CLEAR_IMPROVEMENT = 0.9;
+/** A view is another one when even its best strip matches this much worse than is usual. */
+const OTHER_VIEW = { ratio: 2, margin: 1.5 };
+
+type Probe = { offsets: Int32Array; reference: Uint8Array; marginX: number; marginY: number };
+
+function placeProbe({ width, height, luma }: Frame): Probe {
+  const marginX = Math.ceil(MAX_DRIFT * width);
+  const marginY = Math.ceil(MAX_DRIFT * height);
+  const offsets = Int32Array.from(range(0, STRIPS * POINTS_PER_STRIP), (i) => {
+    const strip = Math.floor(i / POINTS_PER_STRIP);
+    // Steps of the golden ratio spread points evenly without lining them up.
+    const across = (strip + ((i * 0.618034) % 1)) / STRIPS;
+    const down = ((i % POINTS_PER_STRIP) + strip / STRIPS) / POINTS_PER_STRIP;
+    const x = marginX + Math.floor(across * (width - 2 * marginX));
+    const y = marginY + Math.floor(down * (height - 2 * marginY));
+    return y * luma.bytesPerRow + x * luma.bytesPerSample;
+  });
+  return { offsets, reference: Uint8Array.from(offsets, (at) => luma.data[at]), marginX, marginY };
+}
+
+export const blackLevel = (frame: Frame) => (frame.fullRange ? 0 : 16);
+
+const shiftOffset = ({ frame: { luma }, shiftX, shiftY }: Shot) =>
+  shiftY * luma.bytesPerRow + shiftX * luma.bytesPerSample;
+
+function measureGain({ offsets, reference }: Probe, shot: Shot): number {
+  const [{ data }, shift] = [shot.frame.luma, shiftOffset(shot)];
+  const black = blackLevel(shot.frame) - 1;
+  const ratios = new Float64Array(offsets.length);
+  for (let i = 0; i < offsets.length; i++) {
+    ratios[i] = Math.max(1, reference[i] - black) / Math.max(1, data[offsets[i] + shift] - black);
+  }
+  return median(ratios);
+}
+
+function stripErrors({ offsets, reference }: Probe, shot: Shot): number[] {
+  const [{ data }, shift, { gain }] = [shot.frame.luma, shiftOffset(shot), shot];
+  const lift = blackLevel(shot.frame) * (1 - gain);
+  return range(0, STRIPS).map((strip) => {
+    let total = 0;
+    for (let i = strip * POINTS_PER_STRIP, end = i + POINTS_PER_STRIP; i < end; i++) {
+      const signed = data[offsets[i] + shift] * gain + lift - reference[i];
+      const difference = signed < 0 ? -signed : signed;
+      total += difference < MAX_DIFFERENCE ? difference : MAX_DIFFERENCE;
+    }
+    return total / POINTS_PER_STRIP;
+  });
+}
+
+/** Walks downhill from `start` to the shift that matches best. */
+function descend(probe: Probe, start: Shot): Shot {
+  let best = start;
+  let least = sum(stripErrors(probe, start));
+  for (let from; from !== best;) {
+    from = best;
+    for (const [x, y] of [
+      [1, 0],
+      [-1, 0],
+      [0, 1],
+      [0, -1],
+      [3, 0],
+      [-3, 0],
+    ]) {
+      const shot = { ...from, shiftX: from.shiftX + x, shiftY: from.shiftY + y };
+      if (Math.abs(shot.shiftX) > probe.marginX || Math.abs(shot.shiftY) > probe.marginY) continue;
+      const error = sum(stripErrors(probe, shot));
+      if (error < least) [best, least] = [shot, error];
+    }
+  }
+  return best;
+}
+
+function align(probe: Probe, guess: Shot): { shot: Shot; error: number } {
+  const moved = descend(probe, { ...guess, gain: measureGain(probe, guess) });
+  const still = { ...moved, shiftX: 0, shiftY: 0 };
+  const [movedErrors, stillErrors] = [stripErrors(probe, moved), stripErrors(probe, still)];
+  // Before a plain wall the best match follows the runner, which helps only a few strips.
+  const helped = movedErrors.filter((error, i) => error < CLEAR_IMPROVEMENT * stillErrors[i]);
+  return helped.length >= STRIPS / 2
+    ? { shot: moved, error: Math.min(...movedErrors) }
+    : { shot: still, error: Math.min(...stillErrors) };
+}
+
+/** Lines the sketches up with the one at the peak, and leaves out those of another view. */
+export function steadyShots({ sketches, peakNs }: CrossingWindow): Shot[] {
+  const shots = sketches.map((frame) => {
+    const time = (frame.timestampNs - peakNs) / NS_PER_S;
+    return { frame, time, shiftX: 0, shiftY: 0, gain: 1 };
+  });
+  const reference = leastBy(shots, ({ time }) => Math.abs(time));
+  const probe = placeProbe(reference.frame);
+  const alignOutwards = (side: Shot[]) => {
+    let last = reference;
+    return side.map(({ frame, time }) => {
+      const aligned = align(probe, { ...last, frame, time });
+      last = aligned.shot;
+      return aligned;
+    });
+  };
+  const at = shots.indexOf(reference);
+  const aligned = [
+    ...alignOutwards(shots.slice(0, at).reverse()).reverse(),
+    { shot: reference, error: 0 },
+    ...alignOutwards(shots.slice(at + 1)),
+  ];
+  const limit = OTHER_VIEW.ratio * median(aligned.map(({ error }) => error)) + OTHER_VIEW.margin;
+  return aligned.filter(({ error }) => error <= limit).map(({ shot }) => shot);
+}
