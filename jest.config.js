@@ -18,6 +18,10 @@ const phone = (platform) => ({
       { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
     ],
   },
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/testing/phone/empty-stylesheet.ts',
+    ...shared.moduleNameMapper,
+  },
   setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'],
 });
 

@@ -17,3 +17,4 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-nitro-image', () =>
   jest.requireActual('react-native-nitro-image/src/Images'),
 );
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
