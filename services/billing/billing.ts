@@ -86,7 +86,10 @@ export const billing: Billing = {
   async restore() {
     await ask((store) => store.sync());
     const entitlement = await current();
-    return entitlement.isPro ? entitlement : null;
+    if (entitlement.isPro) return entitlement;
+    // Offline, Google Play lists nothing and raises no error.
+    await billing.getProducts();
+    return null;
   },
 
   onChange(listener) {
