@@ -39,7 +39,7 @@ export function Paywall({ onClose }: { onClose(): void }) {
       <ScrollView contentContainerClassName="grow">
         <EmptyState icon="time-outline" message="Payment pending">
           <Typography role="alert" tone="soft" className="text-center">
-            Pro unlocks as soon as {storefront.name} confirms it. You need not wait here.
+            Pro unlocks as soon as {storefront.name} confirms it. You can leave this screen.
           </Typography>
           <Button label="Done" variant="quiet" className="min-w-[160px]" onPress={onClose} />
         </EmptyState>
@@ -48,52 +48,46 @@ export function Paywall({ onClose }: { onClose(): void }) {
   }
 
   return (
-    <>
-      <ScrollView contentContainerClassName="gap-4 px-4 pb-4">
-        {warning && <Banner {...warning} />}
-        {sprintsLeft === null ? <PlanSummary /> : <ProPitch sprintsLeft={sprintsLeft} />}
-        {shopping && loading && (
-          <ActivityIndicator aria-label="Loading prices" color={palette.ink} className="py-16" />
-        )}
-        {shopping && problem !== undefined && (
-          <Banner title="Prices did not load" detail={problem}>
-            <Button label="Try again" onPress={reload} />
-          </Banner>
-        )}
-        {chosen && (
-          <>
-            <View role="radiogroup" aria-label="Plan" className="gap-2">
-              {offers.map(({ plan, cost, offer }) => (
-                <PlanOption
-                  key={plan}
-                  name={PLAN_NAMES[plan]}
-                  cost={cost}
-                  offer={offer}
-                  chosen={plan === chosen.plan}
-                  disabled={waiting}
-                  onPress={() => setChoice(plan)}
-                />
-              ))}
-            </View>
-            <Typography tone="soft">
-              {chosen.terms}
-              {subscribed &&
-                ` Your subscription runs on until you cancel it in ${storefront.name}.`}
-            </Typography>
-          </>
-        )}
-        <Button label="Restore Purchases" variant="quiet" disabled={waiting} onPress={restore} />
-        <StoreLinks subscriptionsUrl={heldPlan ? storefront.subscriptionsUrl : null} />
-      </ScrollView>
+    <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
+      {warning && <Banner {...warning} />}
+      {sprintsLeft === null ? <PlanSummary /> : <ProPitch sprintsLeft={sprintsLeft} />}
+      {shopping && loading && (
+        <ActivityIndicator aria-label="Loading prices" color={palette.ink} className="py-16" />
+      )}
+      {shopping && problem !== undefined && (
+        <Banner title="Prices did not load" detail={problem}>
+          <Button label="Try again" onPress={reload} />
+        </Banner>
+      )}
       {chosen && (
-        <View className="border-t border-hairline px-4 py-3">
+        <>
+          <View role="radiogroup" aria-label="Plan" className="gap-2">
+            {offers.map(({ plan, cost, offer }) => (
+              <PlanOption
+                key={plan}
+                name={PLAN_NAMES[plan]}
+                cost={cost}
+                offer={offer}
+                chosen={plan === chosen.plan}
+                disabled={waiting}
+                onPress={() => setChoice(plan)}
+              />
+            ))}
+          </View>
+          <Typography tone="soft">
+            {chosen.terms}
+            {subscribed && ` Your subscription runs on until you cancel it in ${storefront.name}.`}
+          </Typography>
+          {/* Not pinned: with large text it would be in reach before the price is in sight. */}
           <Button
             label={waiting ? 'Please wait…' : chosen.action}
             disabled={waiting}
             onPress={() => buy(chosen.plan)}
           />
-        </View>
+        </>
       )}
-    </>
+      <Button label="Restore Purchases" variant="quiet" disabled={waiting} onPress={restore} />
+      <StoreLinks subscriptionsUrl={heldPlan ? storefront.subscriptionsUrl : null} />
+    </ScrollView>
   );
 }

@@ -37,4 +37,4 @@ export function describeEntitlement(entitlement: Entitlement | null) {
 }
 
 export const describeQuota = (sprintsLeft: number) =>
-  `You have used ${FREE_SPRINTS - sprintsLeft} of your ${FREE_SPRINTS} free sprints.`;
+  `${FREE_SPRINTS - sprintsLeft} of ${FREE_SPRINTS} free sprints used`;
