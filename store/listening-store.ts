@@ -42,11 +42,6 @@ function handleLoss() {
   interruptSession('The microphone was taken away.', { audible: true });
 }
 
-async function findFault(source: CaptureSource): Promise<VoiceFault | null> {
-  const allowed = source === 'sample' || (await requestMicrophonePermission()) === 'granted';
-  return allowed ? checkRecogniser() : 'microphone-denied';
-}
-
 /** Feeds the microphone to the session until the returned function is called. */
 export function listen(source: CaptureSource) {
   let stopped = false;
@@ -59,26 +54,38 @@ export function listen(source: CaptureSource) {
   });
   const stopHidingTones = hideTonesFrom(voice);
 
-  async function open() {
-    const fault = await findFault(source);
-    if (fault || stopped) return fault;
+  function close() {
+    voice.stop();
+    microphone?.close();
+    microphone = undefined;
+  }
+
+  async function open(): Promise<VoiceFault | null> {
+    const allowed = source === 'sample' || (await requestMicrophonePermission()) === 'granted';
+    if (!allowed) return 'microphone-denied';
+    if (stopped) return null;
+    // The microphone opens first, so that a word said while the recogniser loads is not missed.
     voice.arm();
     microphone = await openMicrophone(source, {
       onChunk: (chunk) => voice.hear(chunk),
-      onLost: handleLoss,
+      onLost: () => {
+        stopped = true;
+        handleLoss();
+      },
     });
-    if (stopped) microphone.close();
-    return null;
+    return stopped ? null : checkRecogniser();
   }
 
   void open()
     .catch(() => 'microphone-unavailable' as const)
-    .then((fault) => stopped || useListeningStore.setState({ open: !fault, fault }));
+    .then((fault) => {
+      if (stopped || fault) close();
+      if (!stopped) useListeningStore.setState({ open: !fault, fault });
+    });
 
   return () => {
     stopped = true;
-    voice.stop();
-    microphone?.close();
+    close();
     stopHidingTones();
     useListeningStore.setState({ open: false, level: 0 });
   };

@@ -48,7 +48,11 @@ export function ResultView({ attempt, outcome }: { attempt: Attempt; outcome: Ou
         title={`${run.distance} m`}
         accessory={
           <>
-            {review.upToDate && <Badge label="Saved" />}
+            {review.upToDate && (
+              <View>
+                <Badge label="Saved" />
+              </View>
+            )}
             <Chip
               icon="pencil"
               label={athlete}
@@ -70,7 +74,7 @@ export function ResultView({ attempt, outcome }: { attempt: Attempt; outcome: Ou
               onPress={() => setSheet('candidates')}
             />
           )}
-          <View className="min-h-[200px] grow">
+          <View className="min-h-[140px] grow">
             {outcome.crossing ? (
               <CrossingPhoto crossing={outcome.crossing} lineX={run.lineX} />
             ) : (

@@ -82,7 +82,7 @@ export function CameraPreview({ covered }: { covered: boolean }) {
   const [view, measure] = useSize();
   const block = useCameraBlock();
   return (
-    <View onLayout={measure} className="min-h-[200px] grow overflow-hidden rounded-card bg-surface">
+    <View onLayout={measure} className="min-h-[168px] grow overflow-hidden rounded-card bg-surface">
       <Feed />
       {!covered && (block ? <CameraNotice block={block} /> : view && <Overlay view={view} />)}
     </View>

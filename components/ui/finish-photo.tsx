@@ -27,9 +27,9 @@ export function FinishPhoto({ uri, lineX }: { uri: string; lineX: number }) {
       {width && (
         <View
           testID="photo-line"
-          className="w-[2px] bg-danger"
+          className="absolute w-[2px] bg-danger"
           style={{
-            marginLeft: lineToViewX(lineX, width, view.width) - 1,
+            left: lineToViewX(lineX, width, view.width) - 1,
             height: (width * photo.height) / photo.width,
           }}
         />

@@ -31,7 +31,7 @@ export function Screen({ title, children, accessory, onBack, aboveTabs }: Screen
           variant="title"
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
-          className="grow"
+          className="shrink-0 grow"
         >
           {title}
         </Typography>

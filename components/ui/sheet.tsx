@@ -37,7 +37,14 @@ type SheetProps = { title: string; onClose(): void; children: ReactNode };
 export function Sheet({ title, onClose, children }: SheetProps) {
   const modal = useRef<BottomSheetModal>(null);
   const { top, bottom } = useSafeAreaInsets();
-  useEffect(() => modal.current?.present(), []);
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    modal.current?.present();
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
   useBackPress(onClose);
 
   return (
@@ -48,7 +55,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       accessibilityLabel={null}
       topInset={top + TOP_GAP}
       keyboardBlurBehavior="restore"
-      onDismiss={onClose}
+      // It also fires after the closing animation of a sheet that its owner has already closed.
+      onDismiss={() => mounted.current && onClose()}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
