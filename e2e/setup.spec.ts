@@ -1,0 +1,108 @@
+import { openApp } from './support/open-app';
+import { expect, test } from './support/rig';
+import {
+  button,
+  expectHistory,
+  placeLineAndArm,
+  radio,
+  resultTime,
+  saveAndLeave,
+  shown,
+  vestAndLine,
+} from './time-tab';
+
+const line = (page) => page.getByRole('slider', { name: 'Finish line' });
+const storedLineX = (page) => page.evaluate(() => JSON.parse(localStorage.settings).data.lastLineX);
+
+test('the line is dragged and nudged, and must be touched again after a launch', async ({
+  page,
+  rig,
+}) => {
+  await openApp(page);
+  await expect(shown(page, 'Drag the red line onto the finish line')).toBeVisible();
+  await expect(button(page, 'Ready')).toBeDisabled();
+
+  await line(page).hover();
+  await page.mouse.down();
+  await page.mouse.move(16 + 358 / 4, 300, { steps: 5 });
+  await page.mouse.up();
+  await expect(line(page)).toHaveAttribute('aria-valuenow', '25');
+  await expect(button(page, 'Ready')).toBeEnabled();
+  const dragged = await storedLineX(page);
+  await button(page, 'Move the line one pixel right').click();
+  await expect.poll(() => storedLineX(page)).toBeCloseTo(dragged + 1 / 360, 6);
+
+  await page.reload();
+  await expect(line(page)).toHaveAttribute('aria-valuenow', '25');
+  await rig.advance(1);
+  await expect(button(page, 'Ready')).toBeDisabled();
+});
+
+test('testing the line shows the chosen frame, and saves and counts nothing', async ({
+  page,
+  rig,
+}) => {
+  await openApp(page);
+  await button(page, 'Test the line').click();
+  for (const next of ['Test again', 'Close']) {
+    await rig.crossAt((await rig.now()) + 4, { speed: 1.4 });
+    await rig.advance(1);
+    const { vestX, lineX } = await vestAndLine(page);
+    expect(vestX).toBeCloseTo(lineX, 1);
+    await button(page, next).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await expect(shown(page, '3 free sprints left')).toBeVisible();
+  await expectHistory(page, []);
+});
+
+test('start options are checked, kept for each distance and used for the time', async ({
+  page,
+  rig,
+}) => {
+  await openApp(page);
+  await radio(page, '200 m').click();
+  await button(page, /^Start options/).click();
+  await radio(page, 'At the phone').click();
+  await page.getByRole('textbox', { name: /^Metres/ }).fill('450');
+  await expect(shown(page, /Enter a number from 0 to 400/)).toBeVisible();
+  await page.getByRole('textbox', { name: /^Metres/ }).fill(' 137,0 m');
+  await button(page, 'Close').click();
+
+  await page.reload();
+  await radio(page, '100 m').click();
+  await expect(shown(page, 'Called at phone, start 100 m away')).toBeVisible();
+  await radio(page, '200 m').click();
+  await placeLineAndArm(page);
+  await expect(shown(page, 'Called at phone, start 137 m away')).toBeVisible();
+  await rig.sprint(25, -137);
+  await expect(resultTime(page)).toHaveText('25.00');
+  await expect(shown(page, '0.40 s taken off for the call to travel 137 m')).toBeVisible();
+});
+
+test('a chosen countdown sounds with the beep off, and leaves the microphone alone', async ({
+  page,
+  rig,
+}) => {
+  await openApp(page, { settings: { beep: false, startMethod: 'countdown', countdownS: 120 } });
+  await placeLineAndArm(page);
+  await expect(shown(page, '2:00')).toBeVisible();
+  await rig.advance(116);
+  await rig.advance(4.5);
+  await expect(button(page, 'Stop')).toBeVisible();
+  expect(await rig.tones()).toMatchObject([{ name: 'set' }, { name: 'go' }]);
+  expect((await rig.streams()).microphone.live).toBe(0);
+});
+
+test('a recent athlete is one tap away', async ({ page, rig }) => {
+  await openApp(page);
+  const field = page.getByRole('textbox', { name: 'Athlete' });
+  await field.fill('Sam');
+  await placeLineAndArm(page);
+  await rig.sprint(12.4, 100);
+  await saveAndLeave(page);
+  await button(page, 'Me').click();
+  await expect(field).toHaveValue('');
+  await button(page, 'Sam').click();
+  await expect(field).toHaveValue('Sam');
+});

@@ -1,0 +1,91 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { decode } from 'jpeg-js';
+
+const SAMPLE = 'assets/sample/sprint-50m.mp4';
+const folder = mkdtempSync(join(tmpdir(), 'replay-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+const replay = (args, env = process.env) =>
+  spawnSync(process.execPath, ['--import=tsx', 'scripts/replay.ts', ...args], {
+    encoding: 'utf8',
+    env,
+  });
+
+function report(...args) {
+  const { status, stdout, stderr } = replay([...args, '--json']);
+  expect({ status, stderr }).toEqual({ status: 0, stderr: '' });
+  return JSON.parse(stdout);
+}
+
+function convert(name, ...args) {
+  execFileSync('ffmpeg', ['-v', 'error', ...args, join(folder, name)]);
+  return join(folder, name);
+}
+
+test('times the sample sprint and writes its photo', () => {
+  const photo = join(folder, 'finish.jpg');
+  const { wordEndS, startS, finishS, timeMs, doubt } = report(
+    SAMPLE,
+    '--distance=50',
+    `--photo=${photo}`,
+  );
+  expect(Math.abs(wordEndS - 2)).toBeLessThan(0.09);
+  expect(startS).toBeCloseTo(wordEndS - 0.15 - 50 / 343, 6);
+  expect(finishS).toBeCloseTo(8.604, 2);
+  expect({ timeMs, doubt }).toEqual({ timeMs: Math.round((finishS - startS) * 1000), doubt: null });
+  expect(decode(readFileSync(photo))).toMatchObject({ width: 720, height: 1280 });
+});
+
+test('sound alone gives a start, and the caller turns the travel round', () => {
+  const sound = convert('a: sound.wav', '-i', SAMPLE, '-ar', '44100', '-ac', '2');
+  const { wordEndS, startS, ...rest } = report(sound, '--caller= Phone', '--distance=200m');
+  expect(startS).toBeCloseTo(wordEndS - 0.15 + 112 / 343, 6);
+  expect(rest).toEqual({ finishS: null, timeMs: null, doubt: null });
+});
+
+test('a given start skips the voice, and a sideways file is turned upright', () => {
+  const sideways = convert(
+    'sideways.mp4',
+    '-ss',
+    '7',
+    '-i',
+    SAMPLE,
+    '-an',
+    '-vf',
+    'scale=360:640,transpose=1',
+  );
+  // ffmpeg's flag for this differs between versions, so the track's matrix is written directly.
+  const bytes = readFileSync(sideways);
+  const matrixAt = bytes.lastIndexOf('tkhd') + 44;
+  [0, -1, 0, 1, 0].forEach((cell, index) => bytes.writeInt32BE(cell << 16, matrixAt + 4 * index));
+  writeFileSync(sideways, bytes);
+  const { finishS, ...rest } = report(sideways, '--start-at=-4');
+  expect(finishS).toBeCloseTo(1.604, 1);
+  expect(rest).toMatchObject({ wordEndS: null, startS: -4, doubt: 'too-fast' });
+});
+
+test('finding nothing is not an error', () => {
+  const quiet = convert('quiet.mp4', '-i', SAMPLE, '-t', '1');
+  expect(Object.values(report(quiet))).toEqual([null, null, null, null, null]);
+});
+
+test.each(
+  [
+    [['absent.mp4'], /absent\.mp4: No such file/],
+    [[join(folder, 'broken.mp4')], /broken\.mp4: Invalid data/],
+    [[SAMPLE, '--line=2'], /--line.*0 to 1/],
+    [[SAMPLE, '--distance=70'], /--distance.*50, 60/],
+    [[SAMPLE, '--start-at='], /--start-at.*number/],
+    [[SAMPLE, '--lien=0.5'], /unknown option '--lien/],
+    [[SAMPLE], /Install ffmpeg/, { PATH: folder }],
+  ].map(([args, cause, env]) => ({ args, cause, env })),
+)('$cause is reported in one line', ({ args, cause, env }) => {
+  writeFileSync(join(folder, 'broken.mp4'), 'not a video');
+  const { status, stdout, stderr } = replay(args, env);
+  expect({ status, stdout }).toEqual({ status: 1, stdout: '' });
+  expect(stderr.trim().split('\n')).toEqual([expect.stringMatching(cause)]);
+});
