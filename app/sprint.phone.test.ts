@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { TONES } from '@/constants/tones';
 import { cancelSession } from '@/store/session-store';
+import { useSettingsStore } from '@/store/settings-store';
 import { useSprintsStore } from '@/store/sprints-store';
 import { launchApp, layOut, setAppState, tap } from '@/testing/phone/launch-app';
 import {
@@ -182,4 +183,15 @@ it('listens again after a call while armed', async () => {
   await pass(10_500);
   expect(Math.abs(shownMs() - TRUE_TIME_MS)).toBeLessThanOrEqual(50);
   await tap('Discard');
+});
+
+it('opens the start options in a sheet, and keeps the metres typed there', async () => {
+  // The sheet warns that its scroll view has no native handle, which nothing has under Jest.
+  jest.spyOn(console, 'warn').mockImplementation();
+  await launchApp();
+  await placeLine();
+  await tap(/^Start options/);
+  fireEvent.changeText(screen.getByLabelText(/^Metres from/), '48,5');
+  await pass(500);
+  expect(useSettingsStore.getState().settings.startMetres[50]).toBe(48.5);
 });

@@ -86,6 +86,13 @@ describe('the frame thread', () => {
     });
   });
 
+  it('keeps its pipeline while the camera is off', async () => {
+    const feed = await mountFeed();
+    const { count } = feed.events.at(-1);
+    await feed.restart();
+    expect(feed.events[0].count).toBe(count + 1);
+  });
+
   it('turns an error into a fault, and still gives the frame back', async () => {
     const feed = await mountFeed();
     feed.update({ request: { ...REQUEST, lineX: -1 } });

@@ -36,7 +36,8 @@ function threadState(stream: number): ThreadState {
   'worklet';
   const runtime = globalThis as { sprintFrameState?: ThreadState };
   if (runtime.sprintFrameState?.stream !== stream) {
-    const pipeline = createFramePipeline();
+    // The pipeline outlasts a stop, so that a phone moved in the meantime is noticed.
+    const pipeline = runtime.sprintFrameState?.pipeline ?? createFramePipeline();
     runtime.sprintFrameState = { stream, lastNs: -Infinity, pulseNs: -Infinity, pipeline };
   }
   return runtime.sprintFrameState;

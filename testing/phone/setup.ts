@@ -18,3 +18,5 @@ jest.mock('react-native-nitro-image', () =>
   jest.requireActual('react-native-nitro-image/src/Images'),
 );
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+// Metro takes the source. In the CommonJS build, worklets capture the whole of React Native.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
