@@ -39,5 +39,5 @@ export function handleCameraProblem(problem: CameraProblem) {
   const wasDelivering = useCameraStore.getState().deliveredNs !== null;
   useCameraStore.setState({ problem, deliveredNs: null });
   // A retry that fails is no news, and must not sound the warning again.
-  if (wasDelivering) interruptSession(`${CAMERA_PROBLEMS[problem].title}.`, { audible: true });
+  interruptSession(`${CAMERA_PROBLEMS[problem].title}.`, { audible: wasDelivering });
 }
