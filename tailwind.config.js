@@ -11,6 +11,8 @@ module.exports = {
         strong: 'PlusJakartaSans_600SemiBold',
         heavy: 'PlusJakartaSans_700Bold',
       },
+      // NativeWind has a width of the same name as our colour, too thin to see in sunlight.
+      borderWidth: { hairline: '1px' },
       borderRadius: { control: '8px', card: '12px', sheet: '24px' },
     },
   },

@@ -17,7 +17,8 @@ const REASONS: Record<VoiceFault, string> = {
   'microphone-denied': 'The microphone is not allowed.',
   'microphone-unavailable': 'The microphone is missing or in use.',
   'speech-denied': 'Speech recognition is not allowed.',
-  'no-on-device-recogniser': 'This phone cannot recognise speech without sending it to a server.',
+  'no-on-device-recogniser':
+    'This phone cannot recognise English by itself. On an iPhone, turn on Dictation.',
   'model-not-downloaded': 'The English speech model is not on this phone yet.',
   'recogniser-failed': 'Speech recognition failed.',
 };
