@@ -17,12 +17,14 @@ const GLANCE_EVERY_NS = 0.195 * NS_PER_S;
 /** A longer wait for a frame means that the camera was off, which is no evidence of anything. */
 const MAX_GAP_NS = NS_PER_S;
 /** A wholly new view that keeps still is a move: someone that near the lens would sway. */
-const STILL_FOR_NS = 0.95 * NS_PER_S;
+const FROZEN = { likeness: 0.9, forNs: 0.95 * NS_PER_S };
+const STILL = { likeness: 0.7, forNs: 1.95 * NS_PER_S };
 /** Any other change may be someone at the lens, until it has lasted this long. */
 const CHANGED_FOR_NS = 6 * NS_PER_S;
 /** A shirt or a hand at the lens has less than this share of the detail that the view had. */
 const DETAIL_OF_A_VIEW = 0.4;
-const STILL = { likeness: 0.7, share: 0.6 };
+/** The rest may be a runner, or trees in the wind. */
+const RESTING_SHARE = 0.6;
 
 type Views = {
   grid: Grid;
@@ -43,6 +45,8 @@ export type MovementMonitor = {
   inPlaceNs: number;
   changedSinceNs: number;
   stillSinceNs: number;
+  /** Whether it has not stirred at all since then. */
+  frozen: boolean;
 };
 
 export function createMovementMonitor(): MovementMonitor {
@@ -55,6 +59,7 @@ export function createMovementMonitor(): MovementMonitor {
     inPlaceNs: 0,
     changedSinceNs: Infinity,
     stillSinceNs: Infinity,
+    frozen: false,
   };
 }
 
@@ -70,7 +75,7 @@ function createViews(grid: Grid): Views {
   };
 }
 
-function isAtRest({ placed, latest, resting }: Views) {
+function isAtRest({ placed, latest, resting }: Views, alikeAbove: number) {
   'worklet';
   let alike = 0;
   let detail = 0;
@@ -78,9 +83,9 @@ function isAtRest({ placed, latest, resting }: Views) {
   for (let patch = 0; patch < placed.detailed.length; patch++) {
     placedDetail += placed.detailed[patch];
     detail += latest.detailed[patch];
-    if (latest.detailed[patch] && likeness(latest, resting, patch) > STILL.likeness) alike++;
+    if (latest.detailed[patch] && likeness(latest, resting, patch) > alikeAbove) alike++;
   }
-  return alike > STILL.share * detail && alike > DETAIL_OF_A_VIEW * placedDetail;
+  return alike > RESTING_SHARE * detail && alike > DETAIL_OF_A_VIEW * placedDetail;
 }
 
 function hasLasted(monitor: MovementMonitor, views: Views, isPlacing: boolean) {
@@ -98,13 +103,16 @@ function hasLasted(monitor: MovementMonitor, views: Views, isPlacing: boolean) {
     return false;
   }
   monitor.changedSinceNs = Math.min(monitor.changedSinceNs, nowNs);
-  if (verdict === 'covered' || monitor.stillSinceNs === Infinity || !isAtRest(views)) {
+  const mayBeResting = verdict === 'replaced' && monitor.stillSinceNs !== Infinity;
+  if (mayBeResting && isAtRest(views, STILL.likeness)) {
+    monitor.frozen = monitor.frozen && isAtRest(views, FROZEN.likeness);
+  } else {
     copyGlance(views.latest, views.resting);
     monitor.stillSinceNs = nowNs;
+    monitor.frozen = true;
   }
-  return (
-    nowNs - monitor.stillSinceNs >= STILL_FOR_NS || nowNs - monitor.changedSinceNs >= CHANGED_FOR_NS
-  );
+  const { forNs } = monitor.frozen ? FROZEN : STILL;
+  return nowNs - monitor.stillSinceNs >= forNs || nowNs - monitor.changedSinceNs >= CHANGED_FOR_NS;
 }
 
 /** Call on every frame. Returns when a lasting move began, at most once for each placement. */
