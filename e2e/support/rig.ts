@@ -93,6 +93,14 @@ async function installRig(page: Page, conditions: Partial<Conditions>) {
       return endS;
     },
 
+    /** Runs through a 5 s countdown, and returns when its go tone is heard `metres` away. */
+    async countDown(metres: number) {
+      await rig.advance(5.2);
+      const tones = await rig.tones();
+      expect(tones.slice(-2).map(({ name }) => name)).toEqual(['set', 'go']);
+      return tones.at(-1)!.atS + metres / SPEED_OF_SOUND;
+    },
+
     /** Sends a runner through, and runs until the app has had time to see it. */
     async crossAt(atS: number, { lineX = 0.5, speed = 8 }: Run = {}) {
       expect(atS, 'the crossing is still to come').toBeGreaterThan(await rig.now());

@@ -63,14 +63,21 @@ export function recordTones() {
 export function paceRecogniser(nowUs: () => number, delayUs: () => number) {
   const questions: { dueUs: number; answer: Promise<() => void> }[] = [];
   let answered = 0;
+  let loading: Promise<unknown> | null = null;
 
   window.Worker = class extends Worker {
     private hasLoaded = false;
 
     postMessage(message) {
       super.postMessage(message);
-      // The first message only loads the model, which happens off the timeline.
-      if (!this.hasLoaded) return void (this.hasLoaded = true);
+      if (!this.hasLoaded) {
+        // The first message only loads the model, and the clock waits for that.
+        this.hasLoaded = true;
+        loading = new Promise((resolve) => {
+          for (const type of ['message', 'error']) this.addEventListener(type, resolve);
+        });
+        return;
+      }
       const deliver = this.onmessage!;
       const answer = new Promise<() => void>((resolve) => {
         this.onmessage = (event) => resolve(() => deliver.call(this, event));
@@ -82,6 +89,7 @@ export function paceRecogniser(nowUs: () => number, delayUs: () => number) {
   return {
     answered: () => answered,
     async answerDue() {
+      await loading;
       while (questions[0]?.dueUs <= nowUs()) {
         (await questions.shift()!.answer)();
         answered++;

@@ -101,7 +101,7 @@ export function drawPicture(view: View, runners: Runner[], timeS: number, rotati
   context.translate(-width / 2, -height / 2);
   drawTrack(context, view);
   context.fillStyle = '#00ff00';
-  if (markX !== null) context.fillRect((markX - 0.02) * width, 0, 0.04 * width, 0.2 * height);
+  if (markX !== null) context.fillRect((markX - 0.02) * width, 0, 0.04 * width, height);
   for (const runner of runners) drawRunner(context, view, runner, timeS);
   context.fillStyle = `rgb(0 0 0 / ${1 - light})`;
   context.fillRect(0, 0, width, height);
