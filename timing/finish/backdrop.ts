@@ -1,5 +1,5 @@
 import { blankPicture, type Grid, type Picture, samplePicture, type Span } from './picture';
-import { leastBy, range } from './statistics';
+import { spreadEvenly } from './statistics';
 import type { Shot } from './steady';
 
 /** The scene without the runner, and how far each cell may differ from it and still be scenery. */
@@ -14,17 +14,11 @@ export type Silhouette = { time: number; picture: Picture; contrast: Uint8Array;
 
 /** Spread evenly in time, so that even a walker hides a cell in fewer than half of them. */
 const SHOTS = 7;
-const LIGHT_SLACK = { floor: 3, perLight: 0.05, perSpread: 3 };
+const LIGHT_SLACK = { floor: 3, perLight: 0.025, perSpread: 3 };
 const COLOUR_SLACK = { floor: 4, perSpread: 3 };
 /** Limited-range white, less black. What is brighter in any shot has lost its colour there. */
 const WHITE = 219;
 const SLACK_PER_CLIPPED_LEVEL = 0.7;
-
-function spreadInTime(shots: Shot[]): Shot[] {
-  const [first, last] = [shots[0].time, shots[shots.length - 1].time];
-  const wanted = range(0, SHOTS).map((i) => first + ((last - first) * i) / (SHOTS - 1));
-  return [...new Set(wanted.map((at) => leastBy(shots, ({ time }) => Math.abs(time - at))))];
-}
 
 /** Writes each cell's median, and adds to `spread` how far a typical layer lies from it. */
 function takeMedians(layers: Int16Array[], medians: Int16Array, spread: Float32Array) {
@@ -60,7 +54,9 @@ function blur(values: Float32Array, columns: number): Float32Array {
 export function findBackdrop(shots: Shot[], grid: Grid): Backdrop {
   const cells = grid.columns * grid.rows;
   const whole = { from: 0, until: grid.columns };
-  const layers = spreadInTime(shots).map((shot) => samplePicture(shot, grid, whole));
+  const layers = spreadEvenly(shots, SHOTS, ({ time }) => time).map((shot) =>
+    samplePicture(shot, grid, whole),
+  );
   const scene = blankPicture(cells);
   const [lightSpread, colourSpread] = [new Float32Array(cells), new Float32Array(cells)];
   for (const channel of ['light', 'blue', 'red'] as const) {

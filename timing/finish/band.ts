@@ -28,6 +28,7 @@ const MIN_CHANGE = 5;
 const MIN_CHANGE_PER_LUMA = 0.08;
 const FLICKER_MARGIN = 2.5;
 const FLICKER_RATE = 0.12;
+const SETTLED_SHARE = 0.25;
 
 export type Band = {
   samples: Uint8Array;
@@ -38,6 +39,7 @@ export type Band = {
   background: Uint8Array;
   /** How much each cell usually changes by itself: leaves, shake, sensor noise. */
   flicker: Float32Array;
+  limits: Float32Array;
   changedRows: Uint8Array;
   sorting: Uint8Array;
 };
@@ -60,6 +62,7 @@ export function createBand(): Band {
     recordedNs: -Infinity,
     background: new Uint8Array(CELLS * CHANNELS),
     flicker: new Float32Array(CELLS),
+    limits: new Float32Array(CELLS),
     changedRows: new Uint8Array(ROWS),
     sorting: new Uint8Array(HISTORY),
   };
@@ -72,12 +75,21 @@ function sampleStrip(samples: Uint8Array, strip: number, frame: Frame, centre: n
   const x = Math.max(reach, Math.min(width - 1 - reach, Math.round(centre)));
   const side = reach * luma.bytesPerSample;
   const light = luma.data;
+  const [blue, red, lumaStride, cbStride, crStride] = [
+    cb.data,
+    cr.data,
+    luma.bytesPerRow,
+    cb.bytesPerRow,
+    cr.bytesPerRow,
+  ];
+  const lumaColumn = x * luma.bytesPerSample;
+  const chromaColumn = (x >> 1) * cb.bytesPerSample;
   for (let row = 0, out = strip * ROWS * CHANNELS; row < ROWS; row++, out += CHANNELS) {
     const y = (((row + 0.5) * height) / ROWS) | 0;
-    const at = y * luma.bytesPerRow + x * luma.bytesPerSample;
+    const at = y * lumaStride + lumaColumn;
     samples[out] = (light[at - side] + light[at] + light[at + side]) / 3;
-    samples[out + 1] = cb.data[(y >> 1) * cb.bytesPerRow + (x >> 1) * cb.bytesPerSample];
-    samples[out + 2] = cr.data[(y >> 1) * cr.bytesPerRow + (x >> 1) * cr.bytesPerSample];
+    samples[out + 1] = blue[(y >> 1) * cbStride + chromaColumn];
+    samples[out + 2] = red[(y >> 1) * crStride + chromaColumn];
   }
 }
 
@@ -89,37 +101,40 @@ function distance(a: Uint8Array, b: Uint8Array, at: number) {
   return (light < 0 ? -light : light) + (blue < 0 ? -blue : blue) + (red < 0 ? -red : red);
 }
 
-function changeLimit(band: Band, cell: number) {
+/** Sets how far a cell must change to count, from how much it changes by itself. */
+function learnLimits({ samples, flicker, limits, background }: Band, last: Uint8Array) {
   'worklet';
-  const floor = MIN_CHANGE + MIN_CHANGE_PER_LUMA * band.background[cell * CHANNELS];
-  return floor + FLICKER_MARGIN * band.flicker[cell];
+  for (let cell = 0, at = 0; cell < CELLS; cell++, at += CHANNELS) {
+    // Capped, so that a runner or a knock does not dull the band for the next runner.
+    const change = distance(samples, last, at);
+    const capped = change < limits[cell] ? change : limits[cell];
+    const usual = (flicker[cell] += FLICKER_RATE * (capped - flicker[cell]));
+    limits[cell] = MIN_CHANGE + MIN_CHANGE_PER_LUMA * background[at] + FLICKER_MARGIN * usual;
+  }
 }
 
 function record(band: Band) {
   'worklet';
-  const { samples, history, background, flicker } = band;
-  if (band.recorded > 0) {
-    const last = history[(band.recorded - 1) % HISTORY];
-    for (let cell = 0; cell < CELLS; cell++) {
-      // Capped, so that a runner or a knock does not dull the band for the next runner.
-      const change = Math.min(distance(samples, last, cell * CHANNELS), changeLimit(band, cell));
-      flicker[cell] += FLICKER_RATE * (change - flicker[cell]);
-    }
-  }
+  const { samples, history, background, sorting } = band;
+  const last = history[(band.recorded + HISTORY - 1) % HISTORY];
   history[band.recorded++ % HISTORY].set(samples);
   const count = Math.min(band.recorded, HISTORY);
-  const sorting = band.sorting.subarray(0, count);
-  for (let at = 0; at < samples.length; at++) {
-    // A sample this close to the median cannot move it far enough to matter.
-    if (count > 1 && Math.abs(samples[at] - background[at]) < 2) continue;
-    for (let i = 0; i < count; i++) sorting[i] = history[i][at];
-    background[at] = sorting.sort()[count >> 1];
+  const values = sorting.subarray(0, count);
+  if (count === 1) background.set(samples);
+  for (let at = 0, end = samples.length; at < end; at++) {
+    // Sorting is the main cost, and a sample near the median moves it too little to matter.
+    const change = samples[at] - background[at];
+    const slack = SETTLED_SHARE * band.limits[(at / CHANNELS) | 0];
+    if (change <= slack && change >= -slack) continue;
+    for (let i = 0; i < count; i++) values[i] = history[i][at];
+    background[at] = values.sort()[count >> 1];
   }
+  learnLimits(band, last);
 }
 
 function compare(band: Band, strips: number): BandReading {
   'worklet';
-  const { samples, background, changedRows } = band;
+  const { samples, background, limits, changedRows } = band;
   // A change must also be recent, or a knock or an exposure jump would fill the band for a second.
   const recent = band.history[Math.max(0, band.recorded - 2) % HISTORY];
   let total = 0;
@@ -129,7 +144,7 @@ function compare(band: Band, strips: number): BandReading {
     let changed = 0;
     for (let cell = row; cell < strips * ROWS && !changed; cell += ROWS) {
       const at = cell * CHANNELS;
-      const limit = changeLimit(band, cell);
+      const limit = limits[cell];
       if (distance(samples, background, at) > limit && distance(samples, recent, at) > limit) {
         changed = 1;
       }

@@ -9,6 +9,7 @@ export type CloseUp = {
   backdrop: Backdrop;
   placed: Placed[];
   direction: number;
+  columnsPerSecond: number;
   /** The runner's height in columns and in rows. */
   tallColumns: number;
   tallRows: number;
@@ -22,6 +23,8 @@ const CELLS = { across: 100, down: 64 };
 const BOX = { above: 0.15, below: 0.62, side: 0.42 };
 /** The runner is followed this far to each side of the line, in body heights. */
 const FOLLOWED = { heights: 1, minShots: 4 };
+/** A torso nearer the frame's edge than this is cut by it, and is used only for want of others. */
+const WHOLE_MARGIN = 0.1;
 /** The backdrop comes from as short a time as lets the runner move this many heights each way. */
 const BACKDROP = { heights: 1.5, minSeconds: 0.35 };
 
@@ -35,11 +38,14 @@ export function takeCloseUp(
   const { x, speed } = figure.track;
   const tall = figure.height * rowStep;
   const secondsPerHeight = tall / Math.abs(speed);
-  const away = (shot: Shot) => Math.abs(shot.time - (line - x) / speed);
+  const lineTime = Math.min(shots[shots.length - 1].time, (line - x) / speed);
+  const away = (shot: Shot) => Math.abs(shot.time - lineTime);
   const xAt = (shot: Shot) => x + speed * shot.time;
   const followedS = Math.min(figure.followedS, FOLLOWED.heights * secondsPerHeight);
-  const followed = shots
-    .filter((shot) => xAt(shot) > 0 && xAt(shot) < width)
+  const within = (margin: number) =>
+    shots.filter((shot) => xAt(shot) > margin && xAt(shot) < width - margin);
+  const whole = within(WHOLE_MARGIN * tall);
+  const followed = (whole.length >= FOLLOWED.minShots ? whole : within(0))
     .sort((a, b) => away(a) - away(b))
     .filter((shot, i) => i < FOLLOWED.minShots || away(shot) <= followedS)
     .sort((a, b) => a.time - b.time);
@@ -67,5 +73,13 @@ export function takeCloseUp(
     return { silhouette: cutSilhouette(shot, backdrop, span), column, lift: 0 };
   });
   const [tallColumns, tallRows] = [tall / stepX, figure.height / stepY];
-  return { backdrop, placed, direction: Math.sign(speed), tallColumns, tallRows, reach };
+  return {
+    backdrop,
+    placed,
+    direction: Math.sign(speed),
+    columnsPerSecond: Math.abs(speed) / stepX,
+    tallColumns,
+    tallRows,
+    reach,
+  };
 }

@@ -1,7 +1,8 @@
 import type { Grid } from './picture';
+import { vacatedShare } from './motion';
 import { layOver, type Overlay, type Placed } from './overlay';
 import { withoutShade } from './shadow';
-import { clamp, leastBy, mean, median, quantile, range, sum } from './statistics';
+import { clamp, leastBy, mean, quantile, range, sum } from './statistics';
 import type { Survey, Track } from './track';
 
 /** Something upright that keeps its shape along a track. Down is in sketch rows. */
@@ -23,13 +24,18 @@ const FOLLOWED = { travel: 0.25, minS: 0.3, maxS: 0.6 };
 const SOLID = 0.4;
 /** Rows in which a runner may vanish against a background of the same colour. */
 const MAX_GAP_ROWS = 2;
-/** What is nearly as solid without following the track is not moving along it. */
-const MAX_STILL_SHARE = 0.78;
+/** Runners leave 0.7 and more. */
+const MIN_VACATED = 0.55;
 /** Swinging legs leave at least this many cells in a row, for each row of the core. */
 const LEG_MASS = 0.05;
 /** Head to hips is about half of a person, and always in the core. */
 const MAX_HEIGHT_PER_CORE = 2.1;
 const MIN_LIT_SHARE = 0.25;
+/** Someone so near that the frame cuts off their legs is measured by the depth of their body. */
+const HEIGHT_PER_DEPTH = 6.5;
+/** People are upright, unlike a car, a dog or a ball. */
+const MAX_DEPTH_PER_HEIGHT = 0.75;
+const BODY_SOLID = 0.7;
 
 /** An overlay without what is spread along whole rows: a shaking edge or a change of light. */
 function layOverLevelled(placed: Placed[], grid: Grid, direction: number): Overlay {
@@ -84,12 +90,24 @@ function measureHeight({ solid, columns, rows, centre }: Overlay, top: number, c
   return totals.indexOf(Math.max(...totals)) + 1;
 }
 
+function measureDepth({ solid, columns, rows }: Overlay, core: number[]): number {
+  const widths = range(0, rows).fill(0);
+  for (const cell of core) if (solid[cell] >= BODY_SOLID) widths[Math.floor(cell / columns)]++;
+  return (
+    quantile(
+      widths.filter((width) => width > 0),
+      0.65,
+    ) || 0
+  );
+}
+
 /** Null when nothing travels along the track. */
 export function findFigure(survey: Survey, track: Track, line: number): Figure | null {
   const { backdrop, silhouettes } = survey;
   const { grid } = backdrop;
   const direction = Math.sign(track.speed);
-  const lineTime = (line - track.x) / track.speed;
+  const lastTime = silhouettes[silhouettes.length - 1].time;
+  const lineTime = Math.min(lastTime, (line - track.x) / track.speed);
   const travel = FOLLOWED.travel * grid.rows * grid.stepX;
   const followedS = clamp(travel / Math.abs(track.speed), FOLLOWED.minS, FOLLOWED.maxS);
   const placed = silhouettes
@@ -104,15 +122,7 @@ export function findFigure(survey: Survey, track: Track, line: number): Figure |
   const overlay = layOverLevelled(placed, grid, direction);
   const core = findCore(overlay);
   if (core.length === 0) return null;
-  const shareIn = ({ solid }: Overlay) =>
-    sum(core.map((cell) => solid[cell])) / sum(core.map((cell) => overlay.solid[cell]));
-  const column = median(placed.map((one) => one.column));
-  const still = layOverLevelled(
-    placed.map((one) => ({ ...one, column })),
-    grid,
-    direction,
-  );
-  if (shareIn(still) > MAX_STILL_SHARE) return null;
+  if (!(vacatedShare(placed, grid, overlay, core, direction) >= MIN_VACATED)) return null;
 
   const top = Math.floor(Math.min(...core) / overlay.columns);
   const coreRows = Math.floor(Math.max(...core) / overlay.columns) + 1 - top;
@@ -122,15 +132,20 @@ export function findFigure(survey: Survey, track: Track, line: number): Figure |
     silhouette: withoutShade(one.silhouette, backdrop),
   }));
   const lit = layOverLevelled(unshaded, grid, direction);
-  const isShaded = shareIn(lit) < MIN_LIT_SHARE;
+  const inCore = ({ solid }: Overlay) => sum(core.map((cell) => solid[cell]));
+  const isShaded = inCore(lit) < MIN_LIT_SHARE * inCore(overlay);
   const rows = isShaded ? coreRows : measureHeight(lit, top, coreRows);
 
+  const isCutOff = top + rows >= grid.rows - 1;
+  const depth = measureDepth(overlay, core);
+  if (!isCutOff && depth > MAX_DEPTH_PER_HEIGHT * rows) return null;
+  const tall = isCutOff ? Math.max(rows, HEIGHT_PER_DEPTH * depth) : rows;
   const upperBody = core.filter((cell) => cell < (top + rows / 2) * overlay.columns);
   const ahead = mean(upperBody.map((cell) => (cell % overlay.columns) - overlay.centre));
   return {
     track: { ...track, x: track.x + direction * ahead * grid.stepX },
     top: grid.top + (top - 0.5) * grid.stepY,
-    height: rows * grid.stepY,
+    height: tall * grid.stepY,
     followedS,
     isShaded,
   };

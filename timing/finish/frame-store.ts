@@ -79,10 +79,13 @@ export function createStore(frame: Frame, rowStep: number, maxFrames: number, ma
   return store;
 }
 
-export function forgetBefore(store: FrameStore, timestampNs: number) {
+export function forgetUnless(
+  { frames, spare }: FrameStore,
+  isWanted: (timestampNs: number) => boolean,
+) {
   'worklet';
-  while (store.frames.length > 0 && store.frames[0].timestampNs < timestampNs) {
-    store.spare.push(store.frames.splice(0, 1)[0]);
+  for (let i = frames.length - 1; i >= 0; i--) {
+    if (!isWanted(frames[i].timestampNs)) spare.push(frames.splice(i, 1)[0]);
   }
 }
 

@@ -40,7 +40,7 @@ export function measurePassage(
     x: silhouette.time,
     y: grid.left + 0.5 + column * grid.stepX,
   }));
-  const { slope, intercept } = fitLine(points);
+  const { slope, intercept } = fitLine(points, 2 * grid.stepX);
   const strays = points.map(({ x, y }) => Math.abs(y - intercept - slope * x));
   const height = figure.height * rowStep;
   const overlay = layOver(placed, grid, direction, reach);

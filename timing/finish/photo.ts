@@ -30,9 +30,9 @@ function stretchSketch(sketch: Frame, height: number, rowStep: number): Frame {
  */
 export function choosePhoto(window: CrossingWindow, momentNs: number, toleranceNs: number): Frame {
   const away = (frame: Frame) => Math.abs(frame.timestampNs - momentNs);
-  const photo = leastBy(window.photos, away);
+  const photo = window.photos.length > 0 && leastBy(window.photos, away);
   const sketch = leastBy(window.sketches, away);
-  return away(photo) <= away(sketch) + toleranceNs
+  return photo && away(photo) <= away(sketch) + toleranceNs
     ? photo
-    : stretchSketch(sketch, photo.height, window.rowStep);
+    : stretchSketch(sketch, window.height, window.rowStep);
 }

@@ -11,20 +11,18 @@ import type { CrossingWindow } from './watcher';
 
 /** A runner in the far lane is a fifth of the frame's height, and a passer-by beyond it far less. */
 const MIN_HEIGHT_SHARE = 0.11;
-/** The track is the middle of a body, which reaches the line up to this long after the chest. */
-const TRACK_LAG_S = 0.2;
+/** In frame heights a second: less than a walker in the far lane. */
+const MIN_SPEED = 0.08;
 /** A close measurement must confirm the speed that it set out from, within this share. */
-const SPEED_AGREEMENT = 0.2;
-const ATTEMPTS = 2;
+const SPEED_AGREEMENT = 0.18;
+const ATTEMPTS = 3;
 
 // In body heights, or body heights a second.
 const MAX_SCATTER = 0.06;
-const MIN_SPEED = 0.15;
-/** A brisk walk is 1.0 and a slow jog 1.3. */
-const RUNNING_SPEED = 1.15;
-/** Someone so near that the frame cuts off their legs is measured by the depth of their chest. */
-const HEIGHT_PER_DEPTH = 6;
-const CUT_OFF_SHARE = 0.7;
+/** Twice the world record, which leaves room for a height measured short. */
+const MAX_SPEED = 14;
+/** A brisk walk is under 1 and a slow jog 1.2. */
+const RUNNING_SPEED = 1.1;
 /** How far the middle of a body can be from the front of its chest. */
 const MAX_AHEAD = 0.25;
 /** How far off the line the runner may be in a sharp photo before a coarser one is preferred. */
@@ -32,14 +30,15 @@ const PHOTO_TOLERANCE = 0.06;
 
 function findPassage(window: CrossingWindow, shots: Shot[], line: number): Passage | null {
   const { peakNs, fromNs, untilNs, rowStep } = window;
+  const frameHeight = shots[0].frame.height;
   const survey = surveyShots(shots, line, rowStep);
   const [from, until] = [(fromNs - peakNs) / NS_PER_S, (untilNs - peakNs) / NS_PER_S];
-  let track = findTrack(survey, line, from, until + TRACK_LAG_S);
+  let track = findTrack(survey, line, from, until);
   for (let attempt = 0; track && attempt < ATTEMPTS; attempt++) {
     const figure = findFigure(survey, track, line);
-    if (!figure || figure.height < MIN_HEIGHT_SHARE * shots[0].frame.height) return null;
+    if (!figure || figure.height < MIN_HEIGHT_SHARE * frameHeight) return null;
     const passage = measurePassage(shots, figure, line, rowStep);
-    if (!passage || Math.abs(passage.track.speed) < MIN_SPEED * passage.height) return null;
+    if (!passage || Math.abs(passage.track.speed) < MIN_SPEED * frameHeight * rowStep) return null;
     const agrees = Math.abs(passage.track.speed / track.speed - 1) <= SPEED_AGREEMENT;
     if (agrees && passage.scatter <= MAX_SCATTER) return passage;
     track = passage.track;
@@ -63,23 +62,17 @@ function crossingTime({ track, torso, height }: Passage, line: number, window: C
   return clamp(window.onsetNs, middleNs - MAX_AHEAD * height * nsPerPixel, middleNs);
 }
 
-function isRunning({ track, torso, height }: Passage, frameHeight: number): boolean {
-  const isCutOff = torso && height >= CUT_OFF_SHARE * frameHeight;
-  const tall = isCutOff ? Math.max(height, HEIGHT_PER_DEPTH * torso.depth) : height;
-  return Math.abs(track.speed) >= RUNNING_SPEED * tall;
-}
-
 /** When the front of a torso reached the line, or null for a false trigger. */
 export function refineCrossing(window: CrossingWindow): Crossing | null {
-  const { width, height } = window.photos[0];
-  const line = window.lineX * width;
+  const line = window.lineX * window.sketches[0].width;
   const shots = steadyShots(window);
   const passage = findPassage(window, shots, line);
   if (!passage || !wentThrough(passage, line, shots)) return null;
   const timestampNs = crossingTime(passage, line, window);
   if (timestampNs < window.fromNs || timestampNs > window.untilNs) return null;
 
-  const toleranceS = (PHOTO_TOLERANCE * passage.height) / Math.abs(passage.track.speed);
-  const photo = choosePhoto(window, timestampNs, toleranceS * NS_PER_S);
-  return { timestampNs, atRunningSpeed: isRunning(passage, height), photo };
+  const speed = Math.abs(passage.track.speed) / passage.height;
+  if (speed > MAX_SPEED) return null;
+  const photo = choosePhoto(window, timestampNs, (PHOTO_TOLERANCE / speed) * NS_PER_S);
+  return { timestampNs, atRunningSpeed: speed >= RUNNING_SPEED, photo };
 }

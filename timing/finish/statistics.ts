@@ -10,6 +10,8 @@ export const median = (values: ArrayLike<number>) => quantile(values, 0.5);
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
+export const mean = (values: number[]) => sum(values) / values.length;
+
 export const clamp = (value: number, low: number, high: number) =>
   Math.max(low, Math.min(high, value));
 
@@ -22,16 +24,28 @@ export function leastBy<T>(items: T[], cost: (item: T) => number): T {
   return items[costs.indexOf(Math.min(...costs))];
 }
 
-/** A straight line through points, which up to a quarter of them cannot pull away (Theil-Sen). */
-export function fitLine(points: { x: number; y: number }[]): { slope: number; intercept: number } {
+type Point = { x: number; y: number };
+
+/** A least-squares line through the points that lie near a first, robust one (Theil-Sen). */
+export function fitLine(
+  points: Point[],
+  minTolerance: number,
+): { slope: number; intercept: number } {
   const slopes = points.flatMap((a, i) =>
     points.slice(i + 1).map((b) => (b.y - a.y) / (b.x - a.x)),
   );
-  const slope = median(slopes);
-  return { slope, intercept: median(points.map(({ x, y }) => y - slope * x)) };
+  const roughSlope = median(slopes);
+  const offsets = points.map(({ x, y }) => y - roughSlope * x);
+  const usual = median(offsets);
+  const strays = offsets.map((offset) => Math.abs(offset - usual));
+  const tolerance = Math.max(minTolerance, 3 * median(strays));
+  const near = points.filter((_, i) => strays[i] <= tolerance);
+  const [meanX, meanY] = [mean(near.map(({ x }) => x)), mean(near.map(({ y }) => y))];
+  const slope =
+    sum(near.map(({ x, y }) => (x - meanX) * (y - meanY))) /
+    sum(near.map(({ x }) => (x - meanX) ** 2));
+  return { slope, intercept: meanY - slope * meanX };
 }
-
-export const mean = (values: number[]) => sum(values) / values.length;
 
 /** The run of values with the greatest sum: it bridges small dips and ends at large ones. */
 export function heaviestStretch(values: number[]): { from: number; until: number } {
@@ -49,4 +63,11 @@ export function heaviestStretch(values: number[]): { from: number; until: number
     }
   }
   return best;
+}
+
+/** At most `count` of some sorted items, as evenly spaced by `position` as they allow. */
+export function spreadEvenly<T>(items: T[], count: number, position: (item: T) => number): T[] {
+  const [first, last] = [position(items[0]), position(items[items.length - 1])];
+  const wanted = range(0, count).map((i) => first + ((last - first) * i) / (count - 1));
+  return [...new Set(wanted.map((at) => leastBy(items, (item) => Math.abs(position(item) - at))))];
 }

@@ -26,6 +26,13 @@ const MAX_DIFFERENCE = 24;
 const CLEAR_IMPROVEMENT = 0.9;
 /** A view is another one when even its best strip matches this much worse than is usual. */
 const OTHER_VIEW = { ratio: 2, margin: 1.5 };
+/** It is also another from the moment that nearly all strips get worse at once. */
+const KNOCK = { ratio: 1.3, margin: 1, strips: 7, afterS: 0.2 };
+/** Luma above this is burnt out, and says nothing about the exposure. */
+const CLIPPED = 232;
+/** A greater change of exposure between shots is believed only if little of the view escapes it. */
+const GAIN_JUMP = 0.12;
+const MIN_UNCHANGED_SHARE = 0.2;
 
 type Probe = { offsets: Int32Array; reference: Uint8Array; marginX: number; marginY: number };
 
@@ -52,11 +59,19 @@ const shiftOffset = ({ frame: { luma }, shiftX, shiftY }: Shot) =>
 function measureGain({ offsets, reference }: Probe, shot: Shot): number {
   const [{ data }, shift] = [shot.frame.luma, shiftOffset(shot)];
   const black = blackLevel(shot.frame) - 1;
-  const ratios = new Float64Array(offsets.length);
+  const ratios = [];
   for (let i = 0; i < offsets.length; i++) {
-    ratios[i] = Math.max(1, reference[i] - black) / Math.max(1, data[offsets[i] + shift] - black);
+    const value = data[offsets[i] + shift];
+    if (value > CLIPPED && reference[i] > CLIPPED) continue;
+    ratios.push(Math.max(1, reference[i] - black) / Math.max(1, value - black));
   }
-  return median(ratios);
+  if (ratios.length < MIN_UNCHANGED_SHARE * offsets.length) return shot.gain;
+  // A body that fills most of the view also moves the median, but leaves the rest as it was.
+  const isNear = (ratio: number, tolerance: number) => Math.abs(ratio / shot.gain - 1) < tolerance;
+  const gain = median(ratios);
+  if (isNear(gain, GAIN_JUMP)) return gain;
+  const unchanged = ratios.filter((ratio) => isNear(ratio, GAIN_JUMP / 4));
+  return unchanged.length >= MIN_UNCHANGED_SHARE * offsets.length ? shot.gain : gain;
 }
 
 function stripErrors({ offsets, reference }: Probe, shot: Shot): number[] {
@@ -96,15 +111,32 @@ function descend(probe: Probe, start: Shot): Shot {
   return best;
 }
 
-function align(probe: Probe, guess: Shot): { shot: Shot; error: number } {
+type Aligned = { shot: Shot; errors: number[] };
+
+function align(probe: Probe, guess: Shot): Aligned {
   const moved = descend(probe, { ...guess, gain: measureGain(probe, guess) });
   const still = { ...moved, shiftX: 0, shiftY: 0 };
   const [movedErrors, stillErrors] = [stripErrors(probe, moved), stripErrors(probe, still)];
   // Before a plain wall the best match follows the runner, which helps only a few strips.
   const helped = movedErrors.filter((error, i) => error < CLEAR_IMPROVEMENT * stillErrors[i]);
   return helped.length >= STRIPS / 2
-    ? { shot: moved, error: Math.min(...movedErrors) }
-    : { shot: still, error: Math.min(...stillErrors) };
+    ? { shot: moved, errors: movedErrors }
+    : { shot: still, errors: stillErrors };
+}
+
+/** Aligns each shot starting from its neighbour, until the view suddenly becomes another. */
+function alignOutwards(probe: Probe, reference: Shot, side: Shot[]): Aligned[] {
+  const aligned: Aligned[] = [];
+  for (const { frame, time } of side) {
+    const last = aligned.at(-1);
+    const next = align(probe, { ...(last?.shot ?? reference), frame, time });
+    const worse = next.errors.filter(
+      (error, i) => last && error > KNOCK.ratio * last.errors[i] + KNOCK.margin,
+    );
+    if (worse.length >= KNOCK.strips && Math.abs(time) > KNOCK.afterS) break;
+    aligned.push(next);
+  }
+  return aligned;
 }
 
 /** Lines the sketches up with the one at the peak, and leaves out those of another view. */
@@ -115,20 +147,13 @@ export function steadyShots({ sketches, peakNs }: CrossingWindow): Shot[] {
   });
   const reference = leastBy(shots, ({ time }) => Math.abs(time));
   const probe = placeProbe(reference.frame);
-  const alignOutwards = (side: Shot[]) => {
-    let last = reference;
-    return side.map(({ frame, time }) => {
-      const aligned = align(probe, { ...last, frame, time });
-      last = aligned.shot;
-      return aligned;
-    });
-  };
   const at = shots.indexOf(reference);
   const aligned = [
-    ...alignOutwards(shots.slice(0, at).reverse()).reverse(),
-    { shot: reference, error: 0 },
-    ...alignOutwards(shots.slice(at + 1)),
+    ...alignOutwards(probe, reference, shots.slice(0, at).reverse()).reverse(),
+    { shot: reference, errors: [0] },
+    ...alignOutwards(probe, reference, shots.slice(at + 1)),
   ];
-  const limit = OTHER_VIEW.ratio * median(aligned.map(({ error }) => error)) + OTHER_VIEW.margin;
-  return aligned.filter(({ error }) => error <= limit).map(({ shot }) => shot);
+  const leastErrors = aligned.map(({ errors }) => Math.min(...errors));
+  const limit = OTHER_VIEW.ratio * median(leastErrors) + OTHER_VIEW.margin;
+  return aligned.filter((_, i) => leastErrors[i] <= limit).map(({ shot }) => shot);
 }

@@ -7,7 +7,7 @@ export type Torso = { front: number; depth: number };
 
 // Lengths are in body heights.
 /** Below the top of the head: under the chin even in a dip, and above a raised elbow. */
-const CHEST = { from: 0.19, until: 0.25 };
+const CHEST = { from: 0.2, until: 0.25 };
 /** Rows this close together share a median, which removes a lane line or a strap. */
 const SMOOTHING = 0.025;
 /** Going down, a chest slopes forward no more than this. An arm that leaves it does. */
@@ -15,6 +15,7 @@ const MAX_FLARE = 0.4;
 /** The narrowest part of a body, and the widest that motion blur smears its edge. */
 const NECK_DEPTH = 0.05;
 const EDGE_WIDTH = 0.04;
+const MAX_EXPOSURE_S = 1 / 60;
 
 /** A body that is absent from more than half of the shots has no outline to measure. */
 const MIN_SOLID = 0.45;
@@ -48,12 +49,12 @@ function fallTo(values: number[], from: number, level: number): number {
   return drop > 0 ? at + clamp((values[at] - level) / drop, 0, 1) : at;
 }
 
-function measureRow(overlay: Overlay, row: number, level: number, tall: number): Torso {
+function measureRow(overlay: Overlay, row: number, level: number, closeUp: CloseUp): Torso {
   const solid = readRow(overlay.solid, overlay.columns, row);
   // Clothes that hardly stand out come and go, so a low plateau is given a lower rim.
-  const rim = RIM * level ** 1.5;
+  const rim = RIM * level ** 2.2;
   const { from, until } = heaviestStretch(solid.map((value) => value - rim));
-  const width = Math.ceil(EDGE_WIDTH * tall);
+  const width = Math.ceil(EDGE_WIDTH * closeUp.tallColumns);
   const beyond = Math.min(rim, ...solid.slice(until, until + width));
   const outline = fallTo(solid, until - 1, Math.min(rim, (level + beyond) / 2));
 
@@ -69,24 +70,27 @@ function measureRow(overlay: Overlay, row: number, level: number, tall: number):
   );
   const half = (inside + Math.min(inside, ...contrast.slice(at + 1, at + 1 + width))) / 2;
   const lastStrong = range(inner, at + 1).findLast((column) => contrast[column] >= half) ?? at;
-  return { front: Math.min(outline, fallTo(contrast, lastStrong, half)), depth: until - from };
+  const maxBlur = 1 + (MAX_EXPOSURE_S / 2) * closeUp.columnsPerSecond;
+  const front = clamp(fallTo(contrast, lastStrong, half), outline - maxBlur, outline);
+  return { front, depth: until - from };
 }
 
 /** Null when the overlay is too faint or too short to show a chest. */
-export function findTorso(overlay: Overlay, { tallColumns, tallRows }: CloseUp): Torso | null {
+export function findTorso(overlay: Overlay, closeUp: CloseUp): Torso | null {
+  const { tallColumns, tallRows } = closeUp;
   const levels = range(0, overlay.rows).map((row) =>
     plateauLevel(readRow(overlay.solid, overlay.columns, row), Math.ceil(NECK_DEPTH * tallColumns)),
   );
   const bodyLevel = quantile(levels, 0.7);
   const top = heaviestStretch(levels.map((level) => level - HEAD_SOLID_SHARE * bodyLevel)).from;
   const margin = Math.round(SMOOTHING * tallRows);
-  const first = Math.round(top + CHEST.from * tallRows);
-  const last = Math.round(top + CHEST.until * tallRows);
-  if (bodyLevel < MIN_SOLID || last + margin >= overlay.rows) return null;
+  const last = Math.min(Math.round(top + CHEST.until * tallRows), overlay.rows - 1 - margin);
+  const first = Math.min(Math.round(top + CHEST.from * tallRows), last);
+  if (bodyLevel < MIN_SOLID || first - margin < top) return null;
 
   const usualLevel = median(levels.slice(top));
   const rows = range(first - margin, last + margin + 1).map((row) =>
-    measureRow(overlay, row, Math.min(levels[row], usualLevel), tallColumns),
+    measureRow(overlay, row, Math.min(levels[row], usualLevel), closeUp),
   );
   const flare = (MAX_FLARE * tallColumns) / tallRows;
   let edge = Infinity;

@@ -18,6 +18,10 @@ const FOLLOWED_S = 0.65;
 /** Change shorter than this many rows is a leaf, a lane line or someone far away. */
 const MIN_UPRIGHT_ROWS = 3;
 const RIDGE_COLUMNS = 12;
+/** Makes one shot of the torso outweigh several of a limb. */
+const TORSO_EMPHASIS = 1.5;
+/** A track is the middle of a body, which comes up to this many frame heights after its front. */
+const LAG = { distance: 0.15, minS: 0.1, maxS: 0.6 };
 
 /** A coarse look at everything that moves near the line. */
 export function surveyShots(shots: Shot[], line: number, rowStep: number): Survey {
@@ -51,7 +55,7 @@ function uprightMass({ contrast }: Silhouette, { columns }: Grid): Float32Array 
     for (let away = -RIDGE_COLUMNS; away <= RIDGE_COLUMNS; away++) {
       blended += ((mass[column + away] ?? usual) - usual) * (1 - Math.abs(away) / RIDGE_COLUMNS);
     }
-    return rows - usual + blended / RIDGE_COLUMNS;
+    return Math.max(0, rows - usual + blended / RIDGE_COLUMNS) ** TORSO_EMPHASIS;
   });
 }
 
@@ -75,8 +79,9 @@ export function findTrack(
   let best = null;
   let most = 0;
   for (const speed of speeds) {
-    const first = Math.floor(lineColumn - Math.max(speed * from, speed * until));
-    const totals = new Float32Array(Math.ceil(Math.abs(speed) * (until - from)) + 1);
+    const latest = until + clamp((LAG.distance * grid.rows) / Math.abs(speed), LAG.minS, LAG.maxS);
+    const first = Math.floor(lineColumn - Math.max(speed * from, speed * latest));
+    const totals = new Float32Array(Math.ceil(Math.abs(speed) * (latest - from)) + 1);
     masses.forEach((mass, i) => {
       const offset = first + Math.round(speed * times[i]);
       const end = Math.min(mass.length, totals.length + offset);

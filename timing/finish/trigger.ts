@@ -1,5 +1,5 @@
 import { NS_PER_MS } from '@/constants/time';
-import type { Sensitivity } from '@/types/camera';
+import type { FinishLine, Sensitivity } from '@/types/camera';
 
 import type { BandReading } from './band';
 
@@ -8,8 +8,9 @@ const THRESHOLDS: Record<Sensitivity, number> = { low: 0.35, medium: 0.25, high:
 const CONFIRM_NS = 14 * NS_PER_MS;
 /** How long after its peak an event is handed on, so that the runner is seen leaving the line. */
 const TAIL_NS = 300 * NS_PER_MS;
-/** A walker who is still on the line is given longer. */
-const BUSY_TAIL_NS = 500 * NS_PER_MS;
+/** Longer while a walker is still on the line, and at an edge, where the approach may be unseen. */
+const LONG_TAIL_NS = 500 * NS_PER_MS;
+const EDGE_SHARE = 0.1;
 /** An event answers for crossings until this long after its peak; later ones start the next. */
 export const CLAIM_NS = 150 * NS_PER_MS;
 
@@ -66,7 +67,7 @@ export function advanceTrigger(
   trigger: Trigger,
   timestampNs: number,
   { fraction, cover }: BandReading,
-  sensitivity: Sensitivity,
+  { lineX, sensitivity }: FinishLine,
 ): BandEvent | null {
   'worklet';
   const threshold = THRESHOLDS[sensitivity];
@@ -83,7 +84,8 @@ export function advanceTrigger(
   trigger.trough = Math.min(trigger.trough, cover);
   trigger.lastNs = timestampNs;
   trigger.lastFraction = fraction;
-  const tailNs = fraction < threshold ? TAIL_NS : BUSY_TAIL_NS;
+  const isAtEdge = Math.min(lineX, 1 - lineX) < EDGE_SHARE;
+  const tailNs = isAtEdge || fraction >= threshold ? LONG_TAIL_NS : TAIL_NS;
   const isOver = events.length > 0 && timestampNs - events[0].peakNs >= tailNs;
   return isOver ? events.splice(0, 1)[0] : null;
 }

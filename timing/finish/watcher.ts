@@ -2,7 +2,7 @@ import { NS_PER_MS } from '@/constants/time';
 import type { FinishLine, Frame } from '@/types/camera';
 
 import { type Band, createBand, readBand } from './band';
-import { copyThinned, createStore, forgetBefore, type FrameStore, keepFrame } from './frame-store';
+import { copyThinned, createStore, forgetUnless, type FrameStore, keepFrame } from './frame-store';
 import { advanceTrigger, type BandEvent, CLAIM_NS, createTrigger, type Trigger } from './trigger';
 
 /** After a longer gap the frames kept say nothing about the next one. */
@@ -18,13 +18,21 @@ const SKETCHES = {
   minRows: 180,
   maxPixels: 320_000,
   spanNs: 2200 * NS_PER_MS,
-  kept: 56,
-  bytes: 26e6,
+  kept: 48,
+  bytes: 22e6,
   sent: 32,
   reachNs: 120 * NS_PER_MS,
 };
 /** Photos are whole frames, needed only around the crossing, which shortly precedes the peak. */
-const PHOTOS = { kept: 24, bytes: 34e6, sentShare: 0.6, leadNs: 25e6, reachNs: 60 * NS_PER_MS };
+const PHOTOS = {
+  beforeNs: 160 * NS_PER_MS,
+  afterNs: 45 * NS_PER_MS,
+  leadNs: 20 * NS_PER_MS,
+  reachNs: 50 * NS_PER_MS,
+  kept: 24,
+  bytes: 36e6,
+  sentShare: 0.5,
+};
 
 /** What the frame thread hands on. Plain data that owns its buffers. */
 export type CrossingWindow = {
@@ -38,11 +46,14 @@ export type CrossingWindow = {
   /** Oldest first, with every `rowStep`-th row of the frames. */
   sketches: Frame[];
   rowStep: number;
+  /** The height of the frames themselves. */
+  height: number;
   photos: Frame[];
 };
 
 type Watch = {
   layout: string;
+  height: number;
   lineX: number;
   band: Band;
   trigger: Trigger;
@@ -72,11 +83,20 @@ function beginWatch(frame: Frame, lineX: number, previous: Watch | null): Watch 
   const rowStep = sketchRowStep(frame);
   const sketches = reused?.sketches ?? createStore(frame, rowStep, SKETCHES.kept, SKETCHES.bytes);
   const photos = reused?.photos ?? createStore(frame, 1, PHOTOS.kept, PHOTOS.bytes);
-  forgetBefore(sketches, Infinity);
-  forgetBefore(photos, Infinity);
+  forgetUnless(sketches, () => false);
+  forgetUnless(photos, () => false);
   const trigger = createTrigger(frame.timestampNs);
   const claimedUntilNs = frame.timestampNs;
-  return { layout, lineX, band: createBand(), trigger, sketches, photos, claimedUntilNs };
+  return {
+    layout,
+    height: frame.height,
+    lineX,
+    band: createBand(),
+    trigger,
+    sketches,
+    photos,
+    claimedUntilNs,
+  };
 }
 
 function sketchFocus(momentsNs: number[]) {
@@ -91,12 +111,17 @@ function photoFocus(momentsNs: number[]) {
   return { momentsNs: earlierNs, reachNs: PHOTOS.reachNs, falloff: 3 };
 }
 
+function isPhotoOf(peakNs: number, timestampNs: number) {
+  'worklet';
+  return timestampNs >= peakNs - PHOTOS.beforeNs && timestampNs <= peakNs + PHOTOS.afterNs;
+}
+
 function keep({ sketches, photos, trigger }: Watch, frame: Frame) {
   'worklet';
   const momentsNs = [frame.timestampNs];
   for (const event of trigger.events) momentsNs.push(event.peakNs);
-  forgetBefore(sketches, frame.timestampNs - SKETCHES.spanNs);
-  forgetBefore(photos, Math.min(...momentsNs) - LOOK_BACK_NS / 2);
+  forgetUnless(sketches, (ns) => ns >= frame.timestampNs - SKETCHES.spanNs);
+  forgetUnless(photos, (ns) => momentsNs.some((momentNs) => isPhotoOf(momentNs, ns)));
   keepFrame(sketches, frame, sketchFocus(momentsNs));
   keepFrame(photos, frame, photoFocus(momentsNs));
 }
@@ -106,6 +131,7 @@ function cutWindow(watch: Watch, { onsetNs, peakNs }: BandEvent, untilNs: number
   const { lineX, sketches, photos } = watch;
   const fromNs = Math.max(watch.claimedUntilNs - CLAIM_OVERLAP_NS, peakNs - LOOK_BACK_NS);
   watch.claimedUntilNs = untilNs;
+  const candidates = photos.frames.filter((photo) => isPhotoOf(peakNs, photo.timestampNs));
   const photoCount = Math.ceil(PHOTOS.sentShare * photos.capacity);
   return {
     lineX,
@@ -115,7 +141,8 @@ function cutWindow(watch: Watch, { onsetNs, peakNs }: BandEvent, untilNs: number
     untilNs,
     sketches: copyThinned(sketches.frames, SKETCHES.sent, sketchFocus([peakNs])),
     rowStep: sketches.rowStep,
-    photos: copyThinned(photos.frames, photoCount, photoFocus([peakNs])),
+    height: watch.height,
+    photos: copyThinned(candidates, photoCount, photoFocus([peakNs])),
   };
 }
 
@@ -131,7 +158,7 @@ export function flushWatcher({ watch }: Watcher): CrossingWindow | null {
   return cutWindow(watch, watch.trigger.events.splice(0)[0], watch.trigger.lastNs);
 }
 
-/** Call on every frame. Returns the frames around a change on the line, 0.3 s after it. */
+/** Call on every frame. Returns the frames around a change on the line, 0.3 to 0.5 s after it. */
 export function watchFrame(
   watcher: Watcher,
   frame: Frame,
@@ -151,6 +178,6 @@ export function watchFrame(
   }
   keep(watch, frame);
   const reading = readBand(watch.band, frame, line.lineX, intervalNs);
-  const event = advanceTrigger(watch.trigger, frame.timestampNs, reading, line.sensitivity);
+  const event = advanceTrigger(watch.trigger, frame.timestampNs, reading, line);
   return event ? cutWindow(watch, event, event.peakNs + CLAIM_NS) : interrupted;
 }
