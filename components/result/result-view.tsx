@@ -13,6 +13,7 @@ import { dispatch } from '@/store/session-store';
 import type { Attempt } from '@/timing/session/attempt';
 import type { Outcome } from '@/timing/session/outcome';
 import { athleteLabel } from '@/utils/athlete';
+import { countOf } from '@/utils/count-of';
 import { formatSeconds } from '@/utils/format-time';
 import { describeTravel } from '@/utils/start-wording';
 
@@ -70,7 +71,7 @@ export function ResultView({ attempt, outcome }: { attempt: Attempt; outcome: Ou
           {others > 0 && (
             <Chip
               icon="swap-horizontal"
-              label={`See ${others} other ${others === 1 ? 'time' : 'times'}`}
+              label={`See ${countOf(others, 'other time')}`}
               onPress={() => setSheet('candidates')}
             />
           )}

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useFreeSprintsLeft } from '@/store/pro-store';
 import { useSetup } from '@/store/setup-store';
+import { countOf } from '@/utils/count-of';
 
 import { CameraPreview } from './camera-preview';
 import { LineTestSheet } from './line-test-sheet';
@@ -21,7 +22,7 @@ function HeaderActions() {
   const [guideOpen, setGuideOpen] = useState(false);
   return (
     <>
-      {left !== null && <Badge label={`${left} free ${left === 1 ? 'sprint' : 'sprints'} left`} />}
+      {left !== null && <Badge label={`${countOf(left, 'free sprint')} left`} />}
       <IconButton
         icon="help-circle-outline"
         label="Where to stand the phone"
