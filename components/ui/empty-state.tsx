@@ -10,7 +10,7 @@ export function EmptyState({ icon, message, children }: EmptyStateProps) {
   return (
     <View className="grow items-center justify-center gap-3 p-4">
       <Icon name={icon} size={40} color="ink-soft" />
-      <Typography variant="label" className="text-center">
+      <Typography variant="label" className="max-w-full text-center">
         {message}
       </Typography>
       {children}

@@ -18,7 +18,7 @@ export function SelectButton({ label, value, onPress, className }: SelectButtonP
         className,
       )}
     >
-      <Typography numberOfLines={2} className="flex-1">
+      <Typography numberOfLines={2} className="min-w-0 flex-1">
         {value}
       </Typography>
       <Icon name="chevron-down" size={16} />
