@@ -9,6 +9,8 @@ import { findUnconfirmedRun } from './unconfirmed-run';
 
 /** A crossing is reported some time after it happened, so one just before Stop still counts. */
 const REPORTING_DELAY_NS = 2 * NS_PER_S;
+/** Two windows of frames can overlap, and then both report the same person. */
+const SAME_CROSSING_NS = 0.3 * NS_PER_S;
 /** Each holds a whole frame. */
 export const MAX_KEPT_CROSSINGS = 12;
 
@@ -31,6 +33,10 @@ function addCue(attempt: Attempt, sound: StartSound, runningShownNs: number): At
 }
 
 function addCrossing(attempt: Attempt, crossing: Crossing): Attempt {
+  const isSame = (kept: Crossing) =>
+    Math.abs(kept.timestampNs - crossing.timestampNs) < SAME_CROSSING_NS;
+  if (attempt.crossings.some(isSame)) return attempt;
+
   const crossings = [...attempt.crossings, crossing].sort((a, b) => a.timestampNs - b.timestampNs);
   const grown = { ...attempt, crossings };
   if (crossings.length <= MAX_KEPT_CROSSINGS) return grown;

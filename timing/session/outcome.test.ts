@@ -53,6 +53,10 @@ test('walking out, walking back, talking and picking the phone up change nothing
   });
 });
 
+test('one person reported twice is one crossing', () => {
+  expect(outcomeOf(word(10), run(22), run(22.01))).toMatchObject({ timeMs: 12_150, doubts: [] });
+});
+
 test('nothing is taken in after a tap on Result or the timeout', () => {
   expect(outcomeOf(word(10), run(22), { type: 'settle' }, run(30)).doubts).toEqual([]);
   expect(outcomeOf(word(10), run(22), tick(130), run(131)).doubts).toEqual([]);
