@@ -1,13 +1,16 @@
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 
+import { SAMPLE_RATE } from '@/constants/audio';
 import type { Recogniser } from '@/types/audio';
+
+import { cancelEcho } from './moonshine-echo';
+import { reduceNoise } from './moonshine-noise';
+import { PROMPT, saysStart } from './moonshine-verdict';
 
 export const MODEL_FILES = ['encoder_model.onnx', 'decoder_model_merged.onnx'] as const;
 
-const BEGIN_TOKEN = 1n;
-const END_TOKEN = 2;
-const START_TOKENS = [7370, 1369, 4763, 2962];
-const MIN_PROBABILITY = 0.05;
+/** Silence on either side, as in the utterances that the model learnt from. */
+const PADDING = { before: 0.2 * SAMPLE_RATE, after: 0.3 * SAMPLE_RATE };
 const LAYERS = 6;
 const EMPTY_CACHE_SHAPE = [0, 8, 1, 36];
 
@@ -32,16 +35,16 @@ export async function loadMoonshine(
   const decoder = await InferenceSession.create(decoderFile);
   return {
     async isStart(samples) {
-      const encoded = await encoder.run({ input_values: new Tensor(samples, [1, samples.length]) });
+      const padded = new Float32Array(PADDING.before + samples.length + PADDING.after);
+      padded.set(reduceNoise(cancelEcho(samples)), PADDING.before);
+      const encoded = await encoder.run({ input_values: new Tensor(padded, [1, padded.length]) });
       const { logits } = await decoder.run({
         ...emptyCache(),
-        input_ids: new Tensor('int64', [BEGIN_TOKEN], [1, 1]),
+        input_ids: new Tensor('int64', PROMPT.map(BigInt), [1, PROMPT.length]),
         encoder_hidden_states: encoded.last_hidden_state,
         use_cache_branch: new Tensor('bool', [false]),
       });
-      const odds = (logits.data as Float32Array).map(Math.exp);
-      const all = odds.reduce((sum, value) => sum + value) - odds[END_TOKEN];
-      return START_TOKENS.reduce((sum, token) => sum + odds[token], 0) / all >= MIN_PROBABILITY;
+      return saysStart(logits.data as Float32Array);
     },
   };
 }

@@ -1,70 +1,63 @@
-import { SAMPLE_RATE } from '@/constants/audio';
-import { NS_PER_MS, NS_PER_S } from '@/constants/time';
+import { NS_PER_MS } from '@/constants/time';
 import type { Recogniser, VoiceEvents, VoiceStart } from '@/types/audio';
 
-const HOP = 160;
-const KEPT_HOPS = 100;
-const WAIT_HOPS = 30;
-const FALL_TO_END_NS = 160 * NS_PER_MS;
+import { createCandidateQueue } from './candidate-queue';
+import { type Candidate, Listener } from './listener';
 
-/** Finds each loud vowel, stamps its fall and has the recogniser confirm the word. */
+/** A far stand sends the whole word back. A runner who heard no beep waits longer than this. */
+const REPEAT_NS = 700 * NS_PER_MS;
+
+/** Times each spoken sound from its samples, and asks the recogniser only whether it was START. */
 export function createVoiceStart(recogniser: Recogniser, events: VoiceEvents): VoiceStart {
-  let armed = false;
-  let hops: { timeNs: number; power: number; samples: number[] }[] = [];
-  let pending: number[] = [];
-  let ignored = { fromNs: 0, toNs: 0 };
-  let answers = Promise.resolve();
-  let [low, band, energy, power, count, lastNs] = [0, 0, 0, 0, 0, 0];
+  const queue = createCandidateQueue(confirm);
+  let listener: Listener | null = null;
+  let lastWordNs = -Infinity;
 
-  function addHop(timeNs: number) {
-    power += 0.4 * (energy - power);
-    hops = [...hops.slice(1 - KEPT_HOPS), { timeNs, power, samples: pending }];
-    [pending, energy, lastNs] = [[], 0, timeNs];
-    const floor = hops.map((hop) => hop.power).sort((a, b) => a - b)[hops.length >> 2] + 1e-9;
-    if (++count % 10 === 0) events.onLevel(Math.min(1, Math.max(0, Math.log10(power / floor) / 3)));
-    const at = hops.length - 1 - WAIT_HOPS;
-    const peak = hops[at];
-    if (!peak || peak.power < 6 * floor) return;
-    if (hops.slice(Math.max(0, at - WAIT_HOPS)).some((hop) => hop.power > peak.power)) return;
-    if (peak.timeNs >= ignored.fromNs && peak.timeNs <= ignored.toNs) return;
-    const fall = hops.slice(at).findLast((hop) => hop.power > peak.power / 4) ?? peak;
-    const endNs = fall.timeNs + FALL_TO_END_NS;
-    const samples = Float32Array.from(hops.flatMap((hop) => hop.samples));
-    const loudest = samples.reduce((most, value) => Math.max(most, Math.abs(value)), 0);
-    events.onBurst({ startNs: peak.timeNs - FALL_TO_END_NS, endNs });
-    answers = answers
-      .then(async () => {
-        const clip = samples.map((value) => (0.5 * value) / loudest);
-        if (armed && (await recogniser.isStart(clip)) && armed) events.onWord('START', endNs);
-      })
-      .catch((error: Error) => {
-        if (armed) events.onError(error);
-      });
+  async function confirm({ burst, isVoice, clip }: Candidate): Promise<void> {
+    if (burst.endNs - lastWordNs < REPEAT_NS) return;
+    const asker = listener;
+    try {
+      if (!(await recogniser.isStart(clip))) return;
+    } catch (cause) {
+      if (asker === listener) events.onError(cause instanceof Error ? cause : Error(String(cause)));
+      return;
+    }
+    if (asker === listener && !isVoice) events.onBurst(burst);
+    if (asker !== listener) return;
+    lastWordNs = burst.endNs;
+    events.onWord('START', burst.endNs);
   }
 
-  const voiceStart: VoiceStart = {
-    arm() {
-      [armed, hops] = [true, []];
-    },
-    hear({ timestampNs, samples }) {
-      for (let i = 0; armed && i < samples.length; i++) {
-        low += 0.33 * band;
-        band += 0.33 * (samples[i] - low - band);
-        energy += band * band;
-        if (pending.push(samples[i]) === HOP) addHop(timestampNs + (i / SAMPLE_RATE) * NS_PER_S);
-      }
-    },
-    ignore(fromNs, toNs) {
-      ignored = { fromNs, toNs };
-    },
-    settled: () => answers,
+  function stop(): void {
+    listener = null;
+    lastWordNs = -Infinity;
+    queue.clear();
+  }
+
+  function arm(): void {
+    stop();
+    // Any handler may stop or re-arm, even in the middle of a chunk.
+    const armed: Listener = new Listener({
+      onLevel(level) {
+        if (armed === listener) events.onLevel(level);
+      },
+      onCandidate(candidate) {
+        if (armed === listener && candidate.isVoice) events.onBurst(candidate.burst);
+        if (armed === listener) queue.add(candidate);
+      },
+    });
+    listener = armed;
+  }
+
+  return {
+    arm,
+    stop,
+    hear: (chunk) => listener?.hear(chunk),
+    ignore: (fromNs, toNs) => listener?.ownTones.expect(fromNs, toNs),
+    settled: queue.settled,
     finish() {
-      voiceStart.hear({ timestampNs: lastNs, samples: new Float32Array(WAIT_HOPS * HOP) });
-      return answers;
-    },
-    stop() {
-      armed = false;
+      listener?.close();
+      return queue.settled();
     },
   };
-  return voiceStart;
 }

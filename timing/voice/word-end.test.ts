@@ -1,0 +1,85 @@
+import fc from 'fast-check';
+
+import { listen } from './testing/listen';
+import { footstep, mix, noise, scaled, vowel } from './testing/sounds';
+
+const word = vowel();
+const quiet = (seconds = 2.5) => noise(seconds, 0.001);
+const take = mix(quiet(), [1, word]);
+const stampOf = async (samples, options) => {
+  const { words } = await listen(samples, options);
+  expect(words).toHaveLength(1);
+  return words[0];
+};
+const expectWithin = (ms, actualS, expectedS) =>
+  expect(Math.abs(actualS - expectedS) * 1000).toBeLessThanOrEqual(ms);
+
+let cleanS;
+beforeAll(async () => {
+  cleanS = await stampOf(take);
+});
+
+it('puts the word end 160 ms after the vowel has fallen to half', () => {
+  expectWithin(15, cleanS, 1.2 + 0.16);
+});
+
+it('keeps its stamp in noise, however quiet the shout', async () => {
+  const property = fc.asyncProperty(
+    fc.integer(),
+    fc.integer({ min: -50, max: 6 }),
+    async (seed, db) => {
+      const noisy = mix(noise(2.5, 0.04, seed), [1, word]);
+      expectWithin(10, await stampOf(scaled(noisy, 10 ** (db / 20))), cleanS);
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 20 });
+});
+
+it('does not depend on how the sound is cut into chunks', async () => {
+  const property = fc.asyncProperty(fc.integer({ min: 7, max: 50_000 }), async (length) => {
+    expectWithin(0.001, await stampOf(take, { length }), cleanS);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 12, examples: [[1], [80], [1600]] });
+});
+
+it('evens out jitter in the timestamps', async () => {
+  let count = 0;
+  const stamp = (timeS) => timeS + [0.008, 0, -0.008][count++ % 3];
+  expectWithin(1, await stampOf(take, { stamp }), cleanS);
+});
+
+it.each([
+  ['before the word', 0.9, 3],
+  ['just after the vowel', 1.3, 0],
+])('follows the timestamps across a gap %s', async (_, gapAtS, shiftS) => {
+  const stamp = (timeS) => (timeS < gapAtS ? timeS : timeS + 3);
+  expectWithin(1, await stampOf(take, { stamp }), cleanS + shiftS);
+});
+
+it.each([0.08, 0.13, 0.25, 0.5])('hears one word when it echoes after %d s', async (delayS) => {
+  expectWithin(30, await stampOf(mix(take, [1 + delayS, scaled(word, 0.4)])), cleanS);
+});
+
+it('waits for the end of a drawn-out shout that sags', async () => {
+  const shout = vowel({ seconds: 0.9, pitchHz: 280, sagDb: 7 });
+  expectWithin(30, await stampOf(mix(quiet(3), [1, shout])), cleanS + 0.9 - 0.22);
+});
+
+it('is not ended by a creak in the middle', async () => {
+  const creaky = word.slice().fill(0, 1600, 2100);
+  expectWithin(10, await stampOf(mix(quiet(), [1, creaky])), cleanS);
+});
+
+it.each([
+  ['clipping', scaled(take, 20).map((value) => Math.max(-1, Math.min(1, value)))],
+  ['digital silence', mix(new Float32Array(40_000), [1, word])],
+  ['footsteps', mix(take, [1.32, footstep()], [1.55, footstep()], [1.78, footstep()])],
+  ['a sample that is not a number', take.slice().fill(NaN, 4000, 4001)],
+  ['a file that ends with the vowel', take.subarray(0, 1.22 * 16_000)],
+])('survives %s', async (_, samples) => {
+  expectWithin(20, await stampOf(samples), cleanS);
+});
+
+it('hears a word at the very moment of arming', async () => {
+  expectWithin(5, await stampOf(mix(quiet(), [0, word])), cleanS - 1);
+});
