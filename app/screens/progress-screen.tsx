@@ -1,6 +1,7 @@
 import { FlatList, View } from 'react-native';
 
 import { RunRow } from '@/components/history/run-row';
+import { useListedSprints } from '@/components/history/use-listed-sprints';
 import { AthleteFilter } from '@/components/progress/athlete-filter';
 import { ProgressSummary } from '@/components/progress/progress-summary';
 import { useExport } from '@/components/progress/use-export';
@@ -9,12 +10,11 @@ import { DistancePicker } from '@/components/ui/distance-picker';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
-import { useSprintsStore } from '@/store/sprints-store';
 import { formatShortDate } from '@/utils/format-date';
 import { personalBest, runsOf } from '@/utils/records';
 
 export function ProgressScreen() {
-  const sprints = useSprintsStore((state) => state.sprints);
+  const sprints = useListedSprints();
   const { distance, athlete, names, choose } = useProgressFilter(sprints);
   const runs = runsOf(sprints, distance, athlete);
   const best = personalBest(runs, distance, athlete);

@@ -5,17 +5,17 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Typography } from '@/components/ui/typography';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useSprintsStore } from '@/store/sprints-store';
 import { athleteLabel } from '@/utils/athlete';
 import { formatDay } from '@/utils/format-date';
 import { personalBestIds } from '@/utils/records';
 
 import { RunRow } from './run-row';
 import { UnreadableBanner } from './unreadable-banner';
+import { useListedSprints } from './use-listed-sprints';
 
 export function HistoryList() {
   const navigation = useAppNavigation();
-  const sprints = useSprintsStore((state) => state.sprints);
+  const sprints = useListedSprints();
   const bests = personalBestIds(sprints);
 
   return (

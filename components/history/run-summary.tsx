@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { GiantText } from '@/components/ui/giant-text';
 import { Icon } from '@/components/ui/icon';
 import { Typography } from '@/components/ui/typography';
 import type { Sprint } from '@/types/sprint';
@@ -34,13 +35,7 @@ function Standing({ run, best }: { run: Sprint; best: Sprint | null }) {
 export function RunSummary({ run, best }: { run: Sprint; best: Sprint | null }) {
   return (
     <View className="items-center gap-1">
-      <Typography
-        maxFontSizeMultiplier={1}
-        variant="title"
-        style={{ fontSize: 64, lineHeight: 76, fontVariant: ['tabular-nums'] }}
-      >
-        {formatSeconds(run.timeMs)}
-      </Typography>
+      <GiantText maxSize={64}>{formatSeconds(run.timeMs)}</GiantText>
       <Standing run={run} best={best} />
       <Typography className="w-full text-center">{athleteLabel(run.athlete)}</Typography>
       <Typography tone="soft" className="text-center">

@@ -24,7 +24,12 @@ export function AthleteFilter({ names, value, onChange }: AthleteFilterProps) {
 
   return (
     <>
-      <SelectButton label="Athlete" value={athleteLabel(value)} onPress={() => setOpen(true)} />
+      <SelectButton
+        label="Athlete"
+        value={athleteLabel(value)}
+        onPress={() => setOpen(true)}
+        className="web:[word-break:break-word]"
+      />
       {open && (
         <Sheet title="Athlete" onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label="Athlete" className="gap-1">

@@ -1,0 +1,6 @@
+import { useDeferredValue } from 'react';
+
+import { useSprintsStore } from '@/store/sprints-store';
+
+/** The lists stay mounted behind Result and Run Detail, and must not hold up a save or typing. */
+export const useListedSprints = () => useDeferredValue(useSprintsStore((state) => state.sprints));
