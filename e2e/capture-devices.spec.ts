@@ -7,7 +7,8 @@ import config from '../playwright.config';
 import { openApp } from './support/open-app';
 import { expect, test } from './support/rig';
 import { SAMPLE_FILE } from './support/spoken-start';
-import { button, readResultS, touchLine } from './support/time-screen';
+import { readResultS } from './support/sprint-steps';
+import { placeLineAndArm } from './time-tab';
 
 const folder = path.join(tmpdir(), `sprint-devices-${process.pid}`);
 const picture = path.join(folder, 'camera.y4m');
@@ -35,8 +36,7 @@ test.afterAll(() => rmSync(folder, { recursive: true }));
 // The camera's file loops and the microphone's starts on Ready, so the time itself proves nothing.
 test("a run through Chromium's own camera and microphone finishes by itself", async ({ page }) => {
   await openApp(page, { settings: { lastDistance: 50 } });
-  await touchLine(page);
-  await button(page, 'Ready').click();
+  await placeLineAndArm(page);
 
   expect(await readResultS(page)).toBeGreaterThan(3);
   await expect(page.getByAltText('Photo finish')).toBeVisible();

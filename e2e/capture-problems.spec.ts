@@ -1,12 +1,7 @@
 import { openApp } from './support/open-app';
 import { expect, test } from './support/rig';
-import {
-  button,
-  COUNTDOWN_50_M,
-  openTab,
-  startByCountdown,
-  touchLine,
-} from './support/time-screen';
+import { COUNTDOWN_50_M, startByCountdown, touchLine } from './support/sprint-steps';
+import { button, openTab } from './time-tab';
 
 const MOVED = 'Camera moved – re-place the line';
 

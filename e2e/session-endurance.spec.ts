@@ -1,6 +1,7 @@
 import { openApp } from './support/open-app';
 import { expect, test } from './support/rig';
-import { button, expectListening, getReady, openTab } from './support/time-screen';
+import { expectListening, getReady } from './support/sprint-steps';
+import { button, openTab } from './time-tab';
 
 const SPRINTS = 30;
 const WARM_AFTER = 5;

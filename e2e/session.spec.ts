@@ -1,14 +1,13 @@
 import { openApp } from './support/open-app';
 import { expect, test, type Rig } from './support/rig';
 import {
-  button,
   COUNTDOWN_50_M,
   expectListening,
   getReady,
-  openTab,
   readResultS,
   startByCountdown,
-} from './support/time-screen';
+} from './support/sprint-steps';
+import { button, openTab, resultTime, runningClock } from './time-tab';
 
 const AT_50_M = { settings: { lastDistance: 50 } } as const;
 
@@ -60,7 +59,7 @@ test('backgrounding, or a lost camera or microphone, aborts a run unsaved', asyn
     await test.step(reason, async () => {
       await getReady(page);
       await rig.sayStart();
-      await expect(page.getByTestId('running-clock')).toBeVisible();
+      await expect(runningClock(page)).toBeVisible();
 
       await rig.set(change);
       await rig.advance(5);
@@ -115,10 +114,10 @@ test('a run that nobody finishes ends at 120 s', async ({ page, rig }) => {
   await getReady(page);
   const startS = rig.startOf(await rig.sayStart(), 50);
   await rig.advanceTo(startS + 119.5);
-  await expect(page.getByTestId('running-clock')).toHaveText(/^01:59\./);
+  await expect(runningClock(page)).toHaveText(/^01:59\./);
 
   await rig.advance(3);
-  await expect(page.getByTestId('result-time')).toHaveText('120.00');
+  await expect(resultTime(page)).toHaveText('120.00');
   await expect(page.getByText('No auto finish')).toBeVisible();
   await expectLive(rig, 1, 0);
 });
@@ -131,5 +130,5 @@ test("changing the phone's clock mid-run changes nothing", async ({ page, rig })
     Date.now = () => now() + 3_600_000;
   });
   await rig.crossAt(startS + 7);
-  await expect(page.getByTestId('result-time')).toHaveText('7.00');
+  await expect(resultTime(page)).toHaveText('7.00');
 });
