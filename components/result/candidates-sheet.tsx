@@ -52,12 +52,14 @@ export function CandidatesSheet({
               )}
             >
               {candidate.crossing && (
-                <View className="h-[144px] w-[96px]">
+                <View className="h-[144px] w-[81px]">
                   <CrossingPhoto crossing={candidate.crossing} lineX={setup.lineX} />
                 </View>
               )}
               <View className="flex-1">
-                <Typography variant="title">{formatSeconds(candidate.timeMs)}</Typography>
+                <Typography variant="heading" maxFontSizeMultiplier={1.5}>
+                  {formatSeconds(candidate.timeMs)}
+                </Typography>
                 <Typography tone="soft">{origin(candidate)}</Typography>
               </View>
               <Icon name={shown ? 'radio-button-on' : 'radio-button-off'} />
