@@ -47,7 +47,7 @@ export type Band = {
 export type BandReading = {
   /** The changed fraction of the rows that a runner would occupy. */
   fraction: number;
-  /** The changed fraction of the whole height, which peaks as a torso reaches the line. */
+  /** The changed fraction of the whole height, with the side strips at half weight. It peaks at the torso. */
   cover: number;
 };
 
@@ -138,6 +138,7 @@ function compare(band: Band, strips: number): BandReading {
   // A change must also be recent, or a knock or an exposure jump would fill the band for a second.
   const recent = band.history[Math.max(0, band.recorded - 2) % HISTORY];
   let total = 0;
+  let onLine = 0;
   let inRunnerRows = 0;
   let most = 0;
   for (let row = 0; row < ROWS; row++) {
@@ -147,6 +148,7 @@ function compare(band: Band, strips: number): BandReading {
       const limit = limits[cell];
       if (distance(samples, background, at) > limit && distance(samples, recent, at) > limit) {
         changed = 1;
+        if (cell === row) onLine++;
       }
     }
     changedRows[row] = changed;
@@ -154,7 +156,7 @@ function compare(band: Band, strips: number): BandReading {
     inRunnerRows += changed - (row < RUNNER_ROWS ? 0 : changedRows[row - RUNNER_ROWS]);
     if (inRunnerRows > most) most = inRunnerRows;
   }
-  return { fraction: most / RUNNER_ROWS, cover: total / ROWS };
+  return { fraction: most / RUNNER_ROWS, cover: (total + onLine) / (2 * ROWS) };
 }
 
 /** Compares the band with its rolling median. `intervalNs` is the time since the last frame. */

@@ -25,7 +25,7 @@ const SOLID = 0.4;
 /** Rows in which a runner may vanish against a background of the same colour. */
 const MAX_GAP_ROWS = 2;
 /** Runners leave 0.7 and more. */
-const MIN_VACATED = 0.55;
+const MIN_VACATED = 0.5;
 /** Swinging legs leave at least this many cells in a row, for each row of the core. */
 const LEG_MASS = 0.05;
 /** Head to hips is about half of a person, and always in the core. */

@@ -5,6 +5,8 @@ import { median, spreadEvenly } from './statistics';
 const SHOTS = 7;
 /** Shots are compared in pairs this far apart, so that even a walker has moved between them. */
 const PAIR_DISTANCE = 3;
+/** Limbs move, so a shot need fill only this much of the figure to have the figure in it. */
+const MIN_FILLED = 0.45;
 
 /**
  * The share of a figure's place that is scenery again once the track has moved off it, and was
@@ -23,16 +25,18 @@ export function vacatedShare(
   const leftEmpty = (own: Placed, other: Placed) => {
     const origin = Math.round(own.column);
     const moved = direction * (origin - Math.round(other.column));
-    let [places, empty] = [0, 0];
+    let [expected, filled, empty] = [0, 0, 0];
     for (const cell of core) {
       const column = origin + direction * ((cell % columns) - centre);
       const at = Math.floor(cell / columns) * grid.columns + column;
       const isStillCovered = Math.abs(moved) < centre && inCore.has(cell + moved);
       if (isStillCovered || column < 0 || column >= grid.columns) continue;
-      places += overlay.solid[cell];
-      if (own.silhouette.contrast[at] && !other.silhouette.contrast[at]) empty++;
+      expected += overlay.solid[cell];
+      if (!own.silhouette.contrast[at]) continue;
+      filled++;
+      if (!other.silhouette.contrast[at]) empty++;
     }
-    return places > 0 ? [empty / places] : [];
+    return expected > 0 ? [empty / Math.max(filled, MIN_FILLED * expected)] : [];
   };
   const shots = spreadEvenly(placed, SHOTS, ({ column }) => column);
   const distance = Math.min(PAIR_DISTANCE, shots.length >> 1);

@@ -19,6 +19,7 @@ const ATTEMPTS = 3;
 
 // In body heights, or body heights a second.
 const MAX_SCATTER = 0.06;
+const LIMB = { depth: 0.33, scatter: 0.02, heightShare: 0.3 };
 /** Twice the world record, which leaves room for a height measured short. */
 const MAX_SPEED = 14;
 /** A brisk walk is under 1 and a slow jog 1.2. */
@@ -46,6 +47,12 @@ function findPassage(window: CrossingWindow, shots: Shot[], line: number): Passa
   return null;
 }
 
+/** The arm of someone who stands by the line makes a small, squat figure that moves in jerks. */
+function isLimb({ torso, height, scatter }: Passage, window: CrossingWindow): boolean {
+  const isSquat = !torso || torso.depth > LIMB.depth * height;
+  return isSquat && height < LIMB.heightShare * window.height && scatter > LIMB.scatter;
+}
+
 /** Whether the chest was seen past the line, or the figure left the frame heading for it. */
 function wentThrough({ track, torso, height, lastX }: Passage, line: number, shots: Shot[]) {
   const { time, frame } = shots[shots.length - 1];
@@ -67,7 +74,7 @@ export function refineCrossing(window: CrossingWindow): Crossing | null {
   const line = window.lineX * window.sketches[0].width;
   const shots = steadyShots(window);
   const passage = findPassage(window, shots, line);
-  if (!passage || !wentThrough(passage, line, shots)) return null;
+  if (!passage || isLimb(passage, window) || !wentThrough(passage, line, shots)) return null;
   const timestampNs = crossingTime(passage, line, window);
   if (timestampNs < window.fromNs || timestampNs > window.untilNs) return null;
 

@@ -1,7 +1,7 @@
 import { NS_PER_S } from '@/constants/time';
 import type { Frame } from '@/types/camera';
 
-import { leastBy, median, range, sum } from './statistics';
+import { clamp, leastBy, median, range, sum } from './statistics';
 import type { CrossingWindow } from './watcher';
 
 /** A sketch, with what it takes to make it look like the one at the peak. */
@@ -23,16 +23,20 @@ const POINTS_PER_STRIP = 64;
 const MAX_DRIFT = 0.04;
 /** Larger differences count no more, so that the runner does not steer the match. */
 const MAX_DIFFERENCE = 24;
+/** Pixels across and rows down. The long steps get over the small dips that foliage makes. */
+// prettier-ignore
+const STEPS = [[1, 0], [-1, 0], [0, 1], [0, -1], [3, 0], [-3, 0]];
 const CLEAR_IMPROVEMENT = 0.9;
 /** A view is another one when even its best strip matches this much worse than is usual. */
 const OTHER_VIEW = { ratio: 2, margin: 1.5 };
 /** It is also another from the moment that nearly all strips get worse at once. */
 const KNOCK = { ratio: 1.3, margin: 1, strips: 7, afterS: 0.2 };
-/** Luma above this is burnt out, and says nothing about the exposure. */
-const CLIPPED = 232;
+/** Luma this near white or black says nothing about the exposure. */
+const CLIPPED = { white: 232, black: 5 };
 /** A greater change of exposure between shots is believed only if little of the view escapes it. */
 const GAIN_JUMP = 0.12;
 const MIN_UNCHANGED_SHARE = 0.2;
+const MAX_GAIN_STEP = 2;
 
 type Probe = { offsets: Int32Array; reference: Uint8Array; marginX: number; marginY: number };
 
@@ -62,16 +66,23 @@ function measureGain({ offsets, reference }: Probe, shot: Shot): number {
   const ratios = [];
   for (let i = 0; i < offsets.length; i++) {
     const value = data[offsets[i] + shift];
-    if (value > CLIPPED && reference[i] > CLIPPED) continue;
+    const isBurnt = value > CLIPPED.white && reference[i] > CLIPPED.white;
+    if (isBurnt || (value < black + CLIPPED.black && reference[i] < black + CLIPPED.black))
+      continue;
     ratios.push(Math.max(1, reference[i] - black) / Math.max(1, value - black));
   }
-  if (ratios.length < MIN_UNCHANGED_SHARE * offsets.length) return shot.gain;
+  const enough = MIN_UNCHANGED_SHARE * offsets.length;
+  if (ratios.length < enough) return shot.gain;
   // A body that fills most of the view also moves the median, but leaves the rest as it was.
-  const isNear = (ratio: number, tolerance: number) => Math.abs(ratio / shot.gain - 1) < tolerance;
   const gain = median(ratios);
-  if (isNear(gain, GAIN_JUMP)) return gain;
-  const unchanged = ratios.filter((ratio) => isNear(ratio, GAIN_JUMP / 4));
-  return unchanged.length >= MIN_UNCHANGED_SHARE * offsets.length ? shot.gain : gain;
+  const isNear = (a: number, b: number, tolerance: number) => Math.abs(a / b - 1) < tolerance;
+  const stillHolds = (known: number) =>
+    !isNear(gain, known, GAIN_JUMP) &&
+    ratios.filter((ratio) => isNear(ratio, known, GAIN_JUMP / 4)).length >= enough;
+  return (
+    [1, shot.gain].find(stillHolds) ??
+    clamp(gain, shot.gain / MAX_GAIN_STEP, shot.gain * MAX_GAIN_STEP)
+  );
 }
 
 function stripErrors({ offsets, reference }: Probe, shot: Shot): number[] {
@@ -94,14 +105,7 @@ function descend(probe: Probe, start: Shot): Shot {
   let least = sum(stripErrors(probe, start));
   for (let from; from !== best;) {
     from = best;
-    for (const [x, y] of [
-      [1, 0],
-      [-1, 0],
-      [0, 1],
-      [0, -1],
-      [3, 0],
-      [-3, 0],
-    ]) {
+    for (const [x, y] of STEPS) {
       const shot = { ...from, shiftX: from.shiftX + x, shiftY: from.shiftY + y };
       if (Math.abs(shot.shiftX) > probe.marginX || Math.abs(shot.shiftY) > probe.marginY) continue;
       const error = sum(stripErrors(probe, shot));
@@ -113,15 +117,21 @@ function descend(probe: Probe, start: Shot): Shot {
 
 type Aligned = { shot: Shot; errors: number[] };
 
+/** Before a plain wall the best match follows the runner, which helps only a few strips. */
+function isBetter({ errors }: Aligned, than: Aligned): boolean {
+  const helped = errors.filter((error, i) => error < CLEAR_IMPROVEMENT * than.errors[i]);
+  return helped.length >= STRIPS / 2;
+}
+
 function align(probe: Probe, guess: Shot): Aligned {
-  const moved = descend(probe, { ...guess, gain: measureGain(probe, guess) });
-  const still = { ...moved, shiftX: 0, shiftY: 0 };
-  const [movedErrors, stillErrors] = [stripErrors(probe, moved), stripErrors(probe, still)];
-  // Before a plain wall the best match follows the runner, which helps only a few strips.
-  const helped = movedErrors.filter((error, i) => error < CLEAR_IMPROVEMENT * stillErrors[i]);
-  return helped.length >= STRIPS / 2
-    ? { shot: moved, errors: movedErrors }
-    : { shot: still, errors: stillErrors };
+  const rate = (shot: Shot) => ({ shot, errors: stripErrors(probe, shot) });
+  let best = rate(descend(probe, { ...guess, gain: measureGain(probe, guess) }));
+  // Each direction must earn its shift: lanes and mown grass match at any shift along them.
+  for (const undone of [{ shiftX: 0 }, { shiftY: 0 }]) {
+    const simpler = rate({ ...best.shot, ...undone });
+    if (!isBetter(best, simpler)) best = simpler;
+  }
+  return best;
 }
 
 /** Aligns each shot starting from its neighbour, until the view suddenly becomes another. */

@@ -15,7 +15,7 @@ const EDGE_SHARE = 0.1;
 export const CLAIM_NS = 150 * NS_PER_MS;
 
 /** A new event must rise by this share of the height, so that trailing legs do not make one. */
-const MIN_RISE = 0.04;
+const MIN_RISE = 0.03;
 
 /** A stretch of change in the band. */
 export type BandEvent = {
