@@ -14,7 +14,7 @@ test('counted runs are spaced by their dates', () => {
 });
 
 test('one run sits in the middle, and no counted run gives no trend', () => {
-  expect(trendOf([onDay(1)])).toMatchObject({ points: [{ x: 0.5 }], ticksMs: [12_400, 12_450] });
+  expect(trendOf([onDay(1)])).toMatchObject({ points: [{ x: 0.5 }], ticksMs: [12_350, 12_400] });
   expect(trendOf([onDay(1, { countsForRecords: false })])).toBeNull();
 });
 
@@ -28,7 +28,7 @@ test('any history fits its axis, in few points that include the PB', () => {
       expect(points.length).toBeLessThanOrEqual(MAX_TREND_POINTS);
       expect(points.map(({ run }) => run)).toContain(personalBest(runs, 100, null));
       expect(ticksMs.length).toBeLessThanOrEqual(5);
-      expect(ticksMs[0]).toBeLessThanOrEqual(Math.min(...times));
+      expect(ticksMs[0]).toBeLessThan(Math.min(...times));
       expect(ticksMs.at(-1)).toBeGreaterThanOrEqual(Math.max(...times));
     }),
     { seed: 1 },

@@ -6,6 +6,8 @@ import { isCounted, newestFirst } from './records';
 /** More dots than this would run into each other on a phone. */
 export const MAX_TREND_POINTS = 40;
 const MAX_SECTIONS = 4;
+/** In steps. The chart cuts a dot in half on its lowest rule, so the fastest stays above it. */
+const FOOT_ROOM = 0.16;
 const STEPS_MS = [50, 100, 200, 500, 1000, 2000, 5000, 10_000, 20_000, 50_000];
 
 /** `x` runs from 0 at the first run's date to 1 at the last's. */
@@ -27,9 +29,10 @@ function thin(points: TrendPoint[]) {
 /** Round times, lowest first, that enclose all the given ones. */
 function ticksAround(timesMs: number[]) {
   const [least, most] = [Math.min(...timesMs), Math.max(...timesMs)];
-  const sectionsAt = (step: number) => Math.ceil(most / step) - Math.floor(least / step);
+  const stepsBelow = (step: number) => Math.max(0, Math.floor(least / step - FOOT_ROOM));
+  const sectionsAt = (step: number) => Math.ceil(most / step) - stepsBelow(step);
   const step = STEPS_MS.find((candidate) => sectionsAt(candidate) <= MAX_SECTIONS) ?? most;
-  const lowest = Math.floor(least / step) * step;
+  const lowest = stepsBelow(step) * step;
   return Array.from({ length: Math.max(1, sectionsAt(step)) + 1 }, (_, i) => lowest + i * step);
 }
 

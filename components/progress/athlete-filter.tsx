@@ -24,12 +24,7 @@ export function AthleteFilter({ names, value, onChange }: AthleteFilterProps) {
 
   return (
     <>
-      <SelectButton
-        label="Athlete"
-        value={athleteLabel(value)}
-        onPress={() => setOpen(true)}
-        className="web:[word-break:break-word]"
-      />
+      <SelectButton label="Athlete" value={athleteLabel(value)} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title="Athlete" onClose={() => setOpen(false)}>
           <View role="radiogroup" aria-label="Athlete" className="gap-1">

@@ -100,7 +100,7 @@ export function TrendChart({ trend, bestId }: TrendChartProps) {
       </Typography>
       <View className="flex-row gap-2">
         <View
-          className="flex-col-reverse items-end justify-between py-[2px]"
+          className="flex-col-reverse items-end justify-between pb-[5px]"
           style={{ height: PLOT_HEIGHT + 2 * HEADROOM }}
         >
           {trend.ticksMs.map((tick) => (
