@@ -11,12 +11,15 @@ const STOP = [22303, 5040, 16329, 9847];
  * "Let's". The first is often spent on "It" or "Oh" in noise, whereas the second must be a verb.
  */
 export const PROMPT = [BEGIN, ...LETS];
-const PROMPTED_WEIGHT = 0.35;
-/** Stands for every rival but "stop", the only word that is often given much of START's share. */
-const OTHER_RIVALS = 0.002;
-const MIN_LOG_ODDS = 0.2;
-/** After "Let's" even a bird gets some "start", so the unprompted opinion must not rule it out. */
-const MIN_UNPROMPTED = 0.001;
+/**
+ * Whether it sounds like START at all. After "Let's" even a bark gets a tenth for "start", so that
+ * opinion must be strong or have support: 0.9 needs 0.00015 unprompted, and 0.3 needs 0.012.
+ */
+const LIKENESS = { promptedPower: 4, least: 1e-4 };
+/** Whether it is rather "stop", which passes that test too. The prompt leans towards "start". */
+const AGAINST_STOP = { promptedWeight: 0.35, leastLogOdds: 0.3 };
+/** Odds against a smaller chance than this are the model's noise. */
+const LEAST_STOP = 0.0005;
 
 function weigh(logits: Float32Array) {
   const odds = Float64Array.from(logits, Math.exp);
@@ -26,7 +29,7 @@ function weigh(logits: Float32Array) {
   const [start, stop] = [START, STOP].map(
     (ids) => ids.reduce((sum, id) => sum + odds[id], 0) / all,
   );
-  return { start, logOdds: Math.log(start / (stop + OTHER_RIVALS)) };
+  return { start, logOdds: Math.log(start / (stop + LEAST_STOP)) };
 }
 
 /** `logits` has a row for each token of `PROMPT`. */
@@ -34,6 +37,8 @@ export function saysStart(logits: Float32Array): boolean {
   const vocabulary = logits.length / PROMPT.length;
   const unprompted = weigh(logits.subarray(0, vocabulary));
   const prompted = weigh(logits.subarray(-vocabulary));
-  const logOdds = (1 - PROMPTED_WEIGHT) * unprompted.logOdds + PROMPTED_WEIGHT * prompted.logOdds;
-  return unprompted.start >= MIN_UNPROMPTED && logOdds >= MIN_LOG_ODDS;
+  const likeness = unprompted.start * prompted.start ** LIKENESS.promptedPower;
+  const { promptedWeight, leastLogOdds } = AGAINST_STOP;
+  const logOdds = (1 - promptedWeight) * unprompted.logOdds + promptedWeight * prompted.logOdds;
+  return likeness >= LIKENESS.least && logOdds >= leastLogOdds;
 }

@@ -1,3 +1,4 @@
+import { highPass } from './biquad';
 import type { SoundTrack } from './sound-track';
 import { fromDb, SAMPLES_PER_STEP, steps } from './steps';
 import type { Vowel } from './vowel-finder';
@@ -5,7 +6,10 @@ import type { Vowel } from './vowel-finder';
 /** Room for the "st" before the vowel and the "t" after it. */
 const LEAD_STEPS = steps(300);
 export const TRAIL_STEPS = steps(250);
-const MIN_LEAD_STEPS = steps(50);
+/** Within this of the vowel lie its own "t" and its own "s", whatever else sounds there. */
+const OWN_STEPS = { t: steps(50), s: steps(230) };
+/** Above a vowel and below the hiss of an "s". */
+const HISS_HZ = 3000;
 /** A neighbour's edge is left out with it. */
 const MARGIN_STEPS = steps(30);
 /** A sound before or after is a neighbour from this loudness. An echo, after, stays below it. */
@@ -15,11 +19,12 @@ const FADE_SAMPLES = steps(20) * SAMPLES_PER_STEP;
 const VOWEL_GAIN = 0.7;
 const PEAK = 0.9;
 
-function firstStep(vowel: Vowel, previous: Vowel | null): number {
+/** The first step that is clear of the sound before. */
+function firstClearStep(vowel: Vowel, previous: Vowel | null): number {
   const first = Math.max(0, vowel.rise - LEAD_STEPS);
   if (!previous || previous.peak < vowel.peak * NEIGHBOUR.before) return first;
   const clear = Math.ceil(previous.fall) + MARGIN_STEPS;
-  return Math.max(first, Math.min(clear, vowel.rise - MIN_LEAD_STEPS));
+  return Math.max(first, Math.min(clear, vowel.rise - OWN_STEPS.t));
 }
 
 function lastStep({ loudness }: SoundTrack, vowel: Vowel): number {
@@ -36,13 +41,18 @@ function lastStep({ loudness }: SoundTrack, vowel: Vowel): number {
  * beside START would be confirmed and give its own time, and "set" would hide the word after it.
  */
 export function cutClip(track: SoundTrack, vowel: Vowel, previous: Vowel | null): Float32Array {
-  const from = firstStep(vowel, previous) * SAMPLES_PER_STEP;
+  const clear = firstClearStep(vowel, previous);
+  // Hiss near a louder sound is that sound's own, and would turn a bark after START into the word.
+  const ownsHiss = !previous || previous.peak < vowel.peak;
+  const first = ownsHiss ? Math.min(clear, vowel.rise - OWN_STEPS.s) : clear;
+  const from = Math.max(0, first) * SAMPLES_PER_STEP;
   const clip = new Float32Array(
     track.samples.slice(from, lastStep(track, vowel) * SAMPLES_PER_STEP),
   );
   const rise = vowel.rise * SAMPLES_PER_STEP - from;
   const fall = Math.ceil(vowel.fall) * SAMPLES_PER_STEP - from;
 
+  keepOnlyHiss(clip, clear * SAMPLES_PER_STEP - from);
   fade(clip, 0, 0, 1);
   fade(clip, clip.length - FADE_SAMPLES, 1, 0);
   fade(clip, rise - FADE_SAMPLES, 1, VOWEL_GAIN);
@@ -57,6 +67,15 @@ export function cutClip(track: SoundTrack, vowel: Vowel, previous: Vowel | null)
   }
   scale(clip, PEAK / loudest);
   return clip;
+}
+
+function keepOnlyHiss(clip: Float32Array, until: number): void {
+  if (until <= 0) return;
+  const hiss = clip.slice(0, until + FADE_SAMPLES);
+  for (const filter of [highPass(HISS_HZ), highPass(HISS_HZ)]) filter(hiss);
+  fade(hiss, until, 1, 0);
+  fade(clip.fill(0, 0, until), until, 0, 1);
+  hiss.forEach((sample, i) => (clip[i] += sample));
 }
 
 function fade(clip: Float32Array, start: number, fromGain: number, toGain: number): void {

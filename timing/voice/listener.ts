@@ -32,9 +32,11 @@ export class Listener {
   private readonly finder = new VowelFinder(this.track.loudness);
   private readonly step = new Float32Array(SAMPLES_PER_STEP);
   private readonly events: ListenerEvents;
+  /** The silence that closes the last word is not the background. */
+  private isClosing = false;
   private filled = 0;
   private heardUntilNs = 0;
-  private background = 0;
+  private background = Infinity;
   private previous: Vowel | null = null;
   private lastVoice = { peak: 0, endNs: -Infinity };
 
@@ -54,6 +56,8 @@ export class Listener {
   }
 
   close(): void {
+    this.updateLevel();
+    this.isClosing = true;
     this.hear({ timestampNs: this.heardUntilNs, samples: CLOSING_SILENCE });
   }
 
@@ -61,7 +65,7 @@ export class Listener {
     const { loudness } = this.track;
     this.ownTones.removeFrom(this.step, timestampNs);
     this.track.addStep(this.step, timestampNs);
-    if (loudness.length > 0 && loudness.length % LEVEL_STEPS === 0) this.updateLevel();
+    if (loudness.length % LEVEL_STEPS === 0) this.updateLevel();
 
     // Looking this far behind means that a vowel is found with all of its word already heard.
     const behind = loudness.length - TRAIL_STEPS;
@@ -73,6 +77,7 @@ export class Listener {
 
   private updateLevel(): void {
     const { loudness } = this.track;
+    if (loudness.length === 0 || this.isClosing) return;
     this.background = this.track.measureBackground();
     const loudest = Math.max(...loudness.slice(loudness.length - LEVEL_STEPS, loudness.length));
     const level = (toDb(loudest / this.background) - LEVEL_DB.from) / (LEVEL_DB.to - LEVEL_DB.from);

@@ -70,6 +70,17 @@ describe('clips', () => {
     };
     expect(tenths(clips.map(loudSeconds))).toEqual([0.2, 0.2, 0.2]);
   });
+
+  it('keep a hiss that lies under a horn, for the louder word only', async () => {
+    const hissBefore = async (hornAmplitude) => {
+      const horn = tone(0.12, 800, hornAmplitude);
+      const samples = mix(take, [0.8, horn], [0.8, tone(0.1, 5000, 0.03)]);
+      const { clips } = await listen(samples, { isStart: never });
+      return clips.at(-1).findIndex((value) => Math.abs(value) > 0.4) / 16_000;
+    };
+    expect(await hissBefore(0.06)).toBeGreaterThan(0.2);
+    expect(await hissBefore(0.5)).toBeLessThan(0.1);
+  });
 });
 
 describe.each(Object.entries(TONES))('the %s tone', (_, { hz, durationMs }) => {
