@@ -7,6 +7,8 @@ const SEARCH = [
   { across: 0.12, down: 0.04 },
   { across: 0.04, down: 0.03 },
 ];
+/** What nearly every shot shows counts double, so that the torso leads and not the limbs. */
+const SOLID = { mostly: 0.55, fully: 0.8 };
 
 type Edge = { row: number; column: number; weight: number };
 
@@ -17,7 +19,7 @@ function findEdges({ solid, columns, rows, centre }: Overlay, direction: number)
     let last = 0;
     for (let column = 0; column <= columns; column++) {
       const value = column < columns ? solid[row * columns + column] : 0;
-      const level = value > 0.8 ? 2 : value > 0.55 ? 1 : 0;
+      const level = value > SOLID.fully ? 2 : value > SOLID.mostly ? 1 : 0;
       if (level === last) continue;
       const boundary = direction > 0 ? column - centre : centre - column + 1;
       edges.push({ row, column: boundary, weight: (last - level) * direction });
@@ -27,6 +29,7 @@ function findEdges({ solid, columns, rows, centre }: Overlay, direction: number)
   return edges;
 }
 
+/** Along each row: one up for each cell of the silhouette, and one down for each of scenery. */
 function runningTotals({ silhouette: { contrast, span } }: Placed, columns: number, rows: number) {
   const totals = new Int16Array((columns + 1) * rows);
   for (let row = 0; row < rows; row++) {
@@ -38,6 +41,14 @@ function runningTotals({ silhouette: { contrast, span } }: Placed, columns: numb
     totals.fill(total, start + span.until, start + columns);
   }
   return totals;
+}
+
+/** The middle one of the options that rate highest. */
+function best(options: number[], rate: (option: number) => number): number {
+  const scores = options.map(rate);
+  const top = Math.max(...scores);
+  const ties = options.filter((_, i) => scores[i] === top);
+  return ties[ties.length >> 1];
 }
 
 /** Moves each silhouette to where it best covers the others: runners bob, surge and slow. */
@@ -68,12 +79,6 @@ export function follow({
             edge.weight * total[row * (columns + 1) + (at < 0 ? 0 : at > columns ? columns : at)];
         }
         return value;
-      };
-      const best = (options: number[], rate: (option: number) => number) => {
-        const scores = options.map(rate);
-        const top = Math.max(...scores);
-        const ties = options.filter((_, k) => scores[k] === top);
-        return ties[ties.length >> 1];
       };
       const start = Math.round(one.column);
       let x = best(range(start - maxX, start + maxX + 1), (at) => score(at, one.lift));

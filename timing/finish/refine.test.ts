@@ -67,9 +67,9 @@ describe('a sprinter', () => {
     expectOne(run({}, { camera }), 5);
   });
 
-  it('is not timed by a shadow that runs ahead', () => {
-    const shadow = { torsoNs: after(-0.4), shape: 'shadow', top: 0.6 };
-    expectOne(run(null, { movers: [shadow, { torsoNs }] }), 5);
+  it.each([0.4, 0.1])('is neither timed nor hidden by a larger shadow %d s ahead', (seconds) => {
+    const shadow = { torsoNs: after(-seconds), shape: 'shadow', top: 0.56, height: 0.44, speed: 3 };
+    expectOne(run(null, { movers: [shadow, { torsoNs, height: 0.25, top: 0.3 }] }), 5);
   });
 
   it('is told apart from the next one', () => {
@@ -144,4 +144,32 @@ describe('the photo', () => {
     const row = ({ luma }) => luma.data.slice(300 * 360, 301 * 360);
     expect(row(photo)).toEqual(row(tall(nearest.timestampNs)));
   });
+});
+
+it('never throws or gives an impossible time, whatever moves through whatever frame', () => {
+  const between = (min, max) => fc.double({ min, max, noNaN: true });
+  const mover = fc.record({
+    torsoNs: between(0, 1.5e9),
+    shape: fc.constantFrom('runner', 'shadow', 'block', 'arm'),
+    height: between(0.05, 4),
+    top: between(-1, 1),
+    speed: between(-20, 20),
+  });
+  const size = fc.integer({ min: 1, max: 120 });
+  const options = fc.record({
+    width: size,
+    height: size,
+    lineX: between(0, 1),
+    movers: fc.array(mover, { maxLength: 3 }),
+  });
+  fc.assert(
+    fc.property(options, fc.constantFrom(2, 10, 30), (scene, fps) => {
+      const frames = film(createScene(scene), fps, 1.5);
+      for (const { timestampNs } of findCrossings(frames, { lineX: scene.lineX })) {
+        expect(timestampNs).toBeGreaterThanOrEqual(-10 * NS_PER_MS);
+        expect(timestampNs).toBeLessThanOrEqual(1.5 * NS_PER_S);
+      }
+    }),
+    { seed: 3, numRuns: 40 },
+  );
 });

@@ -4,7 +4,8 @@ import type { Crossing } from '@/types/camera';
 import { findFigure } from './figure';
 import { measurePassage, type Passage } from './passage';
 import { choosePhoto } from './photo';
-import { clamp } from './statistics';
+import { withoutShade } from './shadow';
+import { clamp, leastBy } from './statistics';
 import { type Shot, steadyShots } from './steady';
 import { findTrack, surveyShots } from './track';
 import type { CrossingWindow } from './watcher';
@@ -18,7 +19,8 @@ const SPEED_AGREEMENT = 0.18;
 const ATTEMPTS = 3;
 
 // In body heights, or body heights a second.
-const MAX_SCATTER = 0.06;
+const MAX_SCATTER = 0.07;
+/** The height is a share of the frame's. No torso measured is deeper than a quarter. */
 const LIMB = { depth: 0.33, scatter: 0.02, heightShare: 0.3 };
 /** Twice the world record, which leaves room for a height measured short. */
 const MAX_SPEED = 14;
@@ -30,16 +32,22 @@ const MAX_AHEAD = 0.25;
 const PHOTO_TOLERANCE = 0.06;
 
 function findPassage(window: CrossingWindow, shots: Shot[], line: number): Passage | null {
-  const { peakNs, fromNs, untilNs, rowStep } = window;
-  const frameHeight = shots[0].frame.height;
-  const survey = surveyShots(shots, line, rowStep);
+  const { peakNs, fromNs, untilNs, rowStep, height } = window;
   const [from, until] = [(fromNs - peakNs) / NS_PER_S, (untilNs - peakNs) / NS_PER_S];
+  let survey = surveyShots(shots, line, rowStep);
   let track = findTrack(survey, line, from, until);
   for (let attempt = 0; track && attempt < ATTEMPTS; attempt++) {
     const figure = findFigure(survey, track, line);
-    if (!figure || figure.height < MIN_HEIGHT_SHARE * frameHeight) return null;
+    if (!figure || figure.height * rowStep < MIN_HEIGHT_SHARE * height) return null;
     const passage = measurePassage(shots, figure, line, rowStep);
-    if (!passage || Math.abs(passage.track.speed) < MIN_SPEED * frameHeight * rowStep) return null;
+    if (!passage && figure.isShaded) {
+      // A shadow that falls towards the camera can be larger than its runner.
+      const { backdrop, silhouettes } = survey;
+      survey = { backdrop, silhouettes: silhouettes.map((one) => withoutShade(one, backdrop)) };
+      track = findTrack(survey, line, from, until);
+      continue;
+    }
+    if (!passage || Math.abs(passage.track.speed) < MIN_SPEED * height) return null;
     const agrees = Math.abs(passage.track.speed / track.speed - 1) <= SPEED_AGREEMENT;
     if (agrees && passage.scatter <= MAX_SCATTER) return passage;
     track = passage.track;
@@ -75,8 +83,11 @@ export function refineCrossing(window: CrossingWindow): Crossing | null {
   const shots = steadyShots(window);
   const passage = findPassage(window, shots, line);
   if (!passage || isLimb(passage, window) || !wentThrough(passage, line, shots)) return null;
-  const timestampNs = crossingTime(passage, line, window);
-  if (timestampNs < window.fromNs || timestampNs > window.untilNs) return null;
+  // The line is fixed to the camera, which may have moved between the crossing and the peak.
+  const roughS = (crossingTime(passage, line, window) - window.peakNs) / NS_PER_S;
+  const { shiftX } = leastBy(shots, ({ time }) => Math.abs(time - roughS));
+  const timestampNs = crossingTime(passage, line - shiftX, window);
+  if (!(timestampNs >= window.fromNs && timestampNs <= window.untilNs)) return null;
 
   const speed = Math.abs(passage.track.speed) / passage.height;
   if (speed > MAX_SPEED) return null;

@@ -63,7 +63,7 @@ const shiftOffset = ({ frame: { luma }, shiftX, shiftY }: Shot) =>
 function measureGain({ offsets, reference }: Probe, shot: Shot): number {
   const [{ data }, shift] = [shot.frame.luma, shiftOffset(shot)];
   const black = blackLevel(shot.frame) - 1;
-  const ratios = [];
+  const ratios: number[] = [];
   for (let i = 0; i < offsets.length; i++) {
     const value = data[offsets[i] + shift];
     const isBurnt = value > CLIPPED.white && reference[i] > CLIPPED.white;
