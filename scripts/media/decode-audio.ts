@@ -16,7 +16,7 @@ export async function* decodeAudio(file: string): AsyncGenerator<AudioChunk> {
   try {
     let position = 0;
     for await (const block of readBlocks(ffmpeg.stdout, SAMPLES_PER_CHUNK * 4)) {
-      const samples = new Float32Array(block.buffer, 0, block.length / 4);
+      const samples = new Float32Array(block.slice().buffer);
       yield { timestampNs: (position / SAMPLE_RATE) * NS_PER_S, samples };
       position += samples.length;
     }

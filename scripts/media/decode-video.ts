@@ -18,7 +18,7 @@ async function nextFrameInfo(lines: AsyncIterator<string[]>) {
   return null;
 }
 
-/** Yields upright frames with the file's own timestamps. Each owns its buffer. */
+/** Yields upright frames with the file's own timestamps. As with a camera, each replaces the last. */
 export async function* decodeVideo(file: string): AsyncGenerator<Frame> {
   // Raw video carries no timestamps, so they are read from the log, one line a frame.
   const filter = 'scale=out_range=tv,format=yuv420p,settb=AVTB,showinfo=checksum=0';

@@ -1,8 +1,8 @@
 import type { Readable } from 'node:stream';
 
-/** Cuts a stream into blocks of one size, of which the last may be short. Each owns its buffer. */
+/** Cuts a stream into blocks of one size, of which the last may be short. They share one buffer. */
 export async function* readBlocks(stream: Readable, size: number): AsyncGenerator<Uint8Array> {
-  let block = new Uint8Array(size);
+  const block = new Uint8Array(size);
   let filled = 0;
   for await (const chunk of stream as AsyncIterable<Uint8Array>) {
     for (let taken = 0; taken < chunk.length;) {
@@ -12,7 +12,6 @@ export async function* readBlocks(stream: Readable, size: number): AsyncGenerato
       filled += part.length;
       if (filled === size) {
         yield block;
-        block = new Uint8Array(size);
         filled = 0;
       }
     }
