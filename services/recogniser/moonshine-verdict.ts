@@ -17,7 +17,7 @@ export const PROMPT = [BEGIN, ...LETS];
  */
 const LIKENESS = { promptedPower: 4, least: 1e-4 };
 /** Whether it is rather "stop", which passes that test too. The prompt leans towards "start". */
-const AGAINST_STOP = { promptedWeight: 0.35, leastLogOdds: 0.3 };
+const AGAINST_STOP = { promptedWeight: 0.35, leastLogOdds: 0.5 };
 /** Odds against a smaller chance than this are the model's noise. */
 const LEAST_STOP = 0.0005;
 

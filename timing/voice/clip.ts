@@ -1,4 +1,4 @@
-import { highPass } from './biquad';
+import { HISS_STEPS, isolateHiss } from './hiss';
 import type { SoundTrack } from './sound-track';
 import { fromDb, SAMPLES_PER_STEP, steps } from './steps';
 import type { Vowel } from './vowel-finder';
@@ -6,10 +6,8 @@ import type { Vowel } from './vowel-finder';
 /** Room for the "st" before the vowel and the "t" after it. */
 const LEAD_STEPS = steps(300);
 export const TRAIL_STEPS = steps(250);
-/** Within this of the vowel lie its own "t" and its own "s", whatever else sounds there. */
-const OWN_STEPS = { t: steps(50), s: steps(230) };
-/** Above a vowel and below the hiss of an "s". */
-const HISS_HZ = 3000;
+/** The release of the first "t" is kept whatever else sounds there. */
+const MIN_LEAD_STEPS = steps(50);
 /** A neighbour's edge is left out with it. */
 const MARGIN_STEPS = steps(30);
 /** A sound before or after is a neighbour from this loudness. An echo, after, stays below it. */
@@ -24,7 +22,7 @@ function firstClearStep(vowel: Vowel, previous: Vowel | null): number {
   const first = Math.max(0, vowel.rise - LEAD_STEPS);
   if (!previous || previous.peak < vowel.peak * NEIGHBOUR.before) return first;
   const clear = Math.ceil(previous.fall) + MARGIN_STEPS;
-  return Math.max(first, Math.min(clear, vowel.rise - OWN_STEPS.t));
+  return Math.max(first, Math.min(clear, vowel.rise - MIN_LEAD_STEPS));
 }
 
 function lastStep({ loudness }: SoundTrack, vowel: Vowel): number {
@@ -44,7 +42,7 @@ export function cutClip(track: SoundTrack, vowel: Vowel, previous: Vowel | null)
   const clear = firstClearStep(vowel, previous);
   // Hiss near a louder sound is that sound's own, and would turn a bark after START into the word.
   const ownsHiss = !previous || previous.peak < vowel.peak;
-  const first = ownsHiss ? Math.min(clear, vowel.rise - OWN_STEPS.s) : clear;
+  const first = ownsHiss ? Math.min(clear, vowel.rise - HISS_STEPS.from) : clear;
   const from = Math.max(0, first) * SAMPLES_PER_STEP;
   const clip = new Float32Array(
     track.samples.slice(from, lastStep(track, vowel) * SAMPLES_PER_STEP),
@@ -71,8 +69,7 @@ export function cutClip(track: SoundTrack, vowel: Vowel, previous: Vowel | null)
 
 function keepOnlyHiss(clip: Float32Array, until: number): void {
   if (until <= 0) return;
-  const hiss = clip.slice(0, until + FADE_SAMPLES);
-  for (const filter of [highPass(HISS_HZ), highPass(HISS_HZ)]) filter(hiss);
+  const hiss = isolateHiss(clip.subarray(0, until + FADE_SAMPLES));
   fade(hiss, until, 1, 0);
   fade(clip.fill(0, 0, until), until, 0, 1);
   hiss.forEach((sample, i) => (clip[i] += sample));

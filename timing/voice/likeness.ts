@@ -1,5 +1,7 @@
-import { fromDb } from './steps';
-import type { Texture } from './texture';
+import { measureHiss } from './hiss';
+import type { SoundTrack } from './sound-track';
+import { fromDb, steps } from './steps';
+import { measureTexture } from './texture';
 import type { Vowel } from './vowel-finder';
 
 /**
@@ -26,7 +28,15 @@ const VOICES = [
   { voicing: 0.35, bodyMs: 150, prominence: LOUD },
 ];
 
-export function judgeLikeness(vowel: Vowel, { voicing, steadiness, centreHz }: Texture): Likeness {
+/** To a recogniser a bark is much like "art", so a short, rough sound must follow an "s". */
+const BARK = { shorterThan: steps(100), hissBelow: fromDb(-13) };
+
+function isBark(track: SoundTrack, vowel: Vowel): boolean {
+  return vowel.fall - vowel.rise < BARK.shorterThan && measureHiss(track, vowel) < BARK.hissBelow;
+}
+
+export function judgeLikeness(track: SoundTrack, vowel: Vowel): Likeness {
+  const { voicing, steadiness, centreHz } = measureTexture(track, vowel);
   if (steadiness > TONE_STEADINESS) return 'noise';
   const isVoice = VOICES.some(
     (least) =>
@@ -36,5 +46,6 @@ export function judgeLikeness(vowel: Vowel, { voicing, steadiness, centreHz }: T
   );
   if (isVoice && steadiness < voicing * FAINT_TONE_RATIO && centreHz <= MAX_CENTRE_HZ)
     return 'voice';
+  if (isBark(track, vowel)) return 'noise';
   return voicing > CHANCE_VOICING || vowel.prominence >= LOUD ? 'unclear' : 'noise';
 }

@@ -7,7 +7,6 @@ import { judgeLikeness } from './likeness';
 import { OwnTones } from './own-tones';
 import { SoundTrack } from './sound-track';
 import { fromDb, SAMPLES_PER_STEP, steps, toDb } from './steps';
-import { measureTexture } from './texture';
 import { type Vowel, VowelFinder } from './vowel-finder';
 
 /** A sound that may have been START. */
@@ -88,7 +87,7 @@ export class Listener {
     const { track, lastVoice } = this;
     const endNs = track.timeNs(vowel.fall) + FALL_TO_WORD_END_NS;
     if (endNs - lastVoice.endNs < ECHO.withinNs && vowel.peak < lastVoice.peak * ECHO.below) return;
-    const likeness = judgeLikeness(vowel, measureTexture(track, vowel));
+    const likeness = judgeLikeness(track, vowel);
     if (likeness === 'noise') return;
     if (likeness === 'voice') this.lastVoice = { peak: vowel.peak, endNs };
     this.events.onCandidate({

@@ -37,9 +37,17 @@ describe('words and bursts', () => {
     expect(bursts).toEqual(words);
   });
 
+  it('asks about a sound as short and rough as a bark if it follows a hiss', async () => {
+    const { words } = await listen(
+      mix(quiet(), [0.82, tone(0.1, 5000, 0.03)], [1, noise(0.085, 0.3)]),
+    );
+    expect(words).toHaveLength(1);
+  });
+
   it.each([
     ['steady noise', noise(30, 0.1)],
     ['silence', new Float32Array(48_000)],
+    ['a bark', mix(quiet(), [1, noise(0.085, 0.3)])],
     ['footsteps', mix(quiet(), [1, footstep()], [1.25, footstep()], [1.5, footstep()])],
   ])('asks nothing about %s', async (_, samples) => {
     expect((await listen(samples)).clips.length).toBe(0);
