@@ -1,6 +1,6 @@
 import { NS_PER_MS } from '@/constants/time';
 import type { Attempt } from '@/timing/session/attempt';
-import type { Timing } from '@/timing/session/outcome';
+import type { Timing } from '@/timing/session/timing';
 import type { SprintDraft } from '@/types/sprint';
 
 /** The facts of a run as they are stored. Its dates count from Ready, whatever the clock did since. */

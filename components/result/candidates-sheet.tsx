@@ -7,7 +7,8 @@ import { Typography } from '@/components/ui/typography';
 import { saveCorrection } from '@/store/result-store';
 import { dispatch } from '@/store/session-store';
 import type { Attempt } from '@/timing/session/attempt';
-import { isSamePairing, type Outcome, type Timing } from '@/timing/session/outcome';
+import type { Outcome } from '@/timing/session/outcome';
+import { isSamePairing, type Timing } from '@/timing/session/timing';
 import { formatSeconds } from '@/utils/format-time';
 
 import { CrossingPhoto } from './crossing-photo';
@@ -20,10 +21,14 @@ export function CandidatesSheet({
   onClose,
 }: CandidatesSheetProps) {
   const crossings = [...new Set(outcome.candidates.map(({ crossing }) => crossing))];
+  const describeCue = (cue: Timing['cue']) =>
+    cue.kind === 'burst'
+      ? 'From an unconfirmed shout'
+      : cue.kind === 'word' &&
+        `From START${cues.length > 1 ? ` ${cues.indexOf(cue) + 1} of ${cues.length}` : ''}`;
   const origin = ({ cue, crossing }: Timing) =>
     [
-      cues.length > 1 &&
-        `${cue.kind === 'burst' ? 'Shout' : 'START'} ${cues.indexOf(cue) + 1} of ${cues.length}`,
+      describeCue(cue),
       crossings.length > 1 && `Crossing ${crossings.indexOf(crossing) + 1} of ${crossings.length}`,
     ]
       .filter(Boolean)

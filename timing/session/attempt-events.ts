@@ -5,7 +5,7 @@ import type { Crossing } from '@/types/camera';
 import { isListening, type Attempt, type Pairing, type RunSetup } from './attempt';
 import { judge } from './outcome';
 import { createCue, type StartSound } from './start-cue';
-import { findUnconfirmedRun } from './unconfirmed-run';
+import { findUnconfirmedRun } from './unconfirmed';
 
 /** A crossing is reported some time after it happened, so one just before Stop still counts. */
 const REPORTING_DELAY_NS = 2 * NS_PER_S;
@@ -78,7 +78,7 @@ export function applyToAttempt(attempt: Attempt, event: AttemptEvent): Attempt {
         ? attempt
         : addCue(attempt, { kind: 'tone', atNs: event.soundedNs }, event.soundedNs);
     case 'burst':
-      return cues.length === 0 ? { ...attempt, bursts: [...attempt.bursts, event.burst] } : attempt;
+      return { ...attempt, bursts: [...attempt.bursts, event.burst] };
     case 'crossing':
       return event.crossing.timestampNs <= (stoppedNs ?? Infinity)
         ? addCrossing(attempt, event.crossing)

@@ -18,6 +18,17 @@ test('a second START is preferred, and the first is offered', () => {
   expect(times(outcome)).toEqual([16_150, 12_150]);
 });
 
+test('a later shout that was not confirmed can be chosen, but raises no doubt', () => {
+  const session = play(arm100, burst(9.6, 10), word(10), burst(13.6, 14), burst(22, 22.4), run(26));
+  expect(session.outcome).toMatchObject({ timeMs: 16_150, doubts: [] });
+  expect(times(session.outcome)).toEqual([16_150, 12_150]);
+  const chosen = applyToSession(session, {
+    type: 'choose',
+    pairing: session.outcome.candidates[1],
+  });
+  expect(chosen.outcome).toMatchObject({ timeMs: 12_150, doubts: ['start-unconfirmed'] });
+});
+
 test('a stray START just before the line does not hide the finish', () => {
   expect(outcomeOf(word(10), word(21), run(22))).toMatchObject({
     timeMs: 12_150,

@@ -1,22 +1,12 @@
-import { WORLD_RECORD_MS, type Distance } from '@/constants/distances';
-import { NS_PER_MS } from '@/constants/time';
 import type { Crossing } from '@/types/camera';
 
-import type { Attempt, Pairing } from './attempt';
-import { startNsOf, travelNs, type StartCue } from './start-cue';
-
-const POSSIBLE_PERCENT_OF_RECORD = 90;
+import type { Attempt } from './attempt';
+import type { StartCue } from './start-cue';
+import { isPossibleTime, isSamePairing, timeFrom, type Timing } from './timing';
+import { findUnconfirmedRepeats } from './unconfirmed';
 
 export type Doubt =
   'start-unconfirmed' | 'too-fast' | 'several-starts' | 'several-crossings' | 'camera-moved';
-
-export type Timing = Pairing & {
-  startNs: number;
-  finishNs: number;
-  timeMs: number;
-  /** The signed part of `timeMs` that is the sound's travel. */
-  travelMs: number;
-};
 
 export type Outcome = Timing & {
   /** The weightiest first. */
@@ -24,24 +14,6 @@ export type Outcome = Timing & {
   /** Every time that the run could have had, this one included. */
   candidates: Timing[];
 };
-
-export const isPossibleTime = (timeMs: number, distance: Distance) =>
-  timeMs * 100 >= WORLD_RECORD_MS[distance] * POSSIBLE_PERCENT_OF_RECORD;
-
-export const isSamePairing = (a: Pairing, b: Pairing) =>
-  a.cue === b.cue && a.crossing === b.crossing;
-
-export function timeFrom({ setup }: Attempt, pairing: Pairing, finishNs: number): Timing {
-  const startNs = startNsOf(pairing.cue, setup);
-  return {
-    ...pairing,
-    startNs,
-    finishNs,
-    timeMs: Math.round((finishNs - startNs) / NS_PER_MS),
-    // Adding zero turns a negative zero into a plain one.
-    travelMs: Math.round(travelNs(pairing.cue, setup) / NS_PER_MS) + 0,
-  };
-}
 
 const isWithinRun = (cue: StartCue, atNs: number) =>
   atNs >= cue.blackoutEndNs && atNs <= cue.timeoutNs;
@@ -94,15 +66,15 @@ function findDoubts(attempt: Attempt, shown: Timing, candidates: Timing[]): Doub
 
 /** What Result shows, or null while the run has no end. */
 export function judge(attempt: Attempt): Outcome | null {
-  const candidates = findCandidates(attempt);
-  if (candidates.length === 0) return null;
+  const confirmed = findCandidates(attempt);
+  if (confirmed.length === 0) return null;
 
   const { choice, setup } = attempt;
-  const possible = candidates.filter(
+  const possible = confirmed.filter(
     ({ crossing, timeMs }) => crossing && isPossibleTime(timeMs, setup.distance),
   );
-  const shown =
-    candidates.find((candidate) => choice && isSamePairing(candidate, choice)) ??
-    preferred(possible.length > 0 ? possible : candidates);
+  const likeliest = preferred(possible.length > 0 ? possible : confirmed);
+  const candidates = [...confirmed, ...findUnconfirmedRepeats(attempt, likeliest)];
+  const shown = candidates.find((one) => choice && isSamePairing(one, choice)) ?? likeliest;
   return { ...shown, candidates, doubts: findDoubts(attempt, shown, candidates) };
 }

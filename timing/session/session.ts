@@ -4,7 +4,7 @@ import type { Attempt, RunSetup } from './attempt';
 import { applyToAttempt, type AttemptEvent } from './attempt-events';
 import { judge, type Outcome } from './outcome';
 import { startNsOf } from './start-cue';
-import { findUnconfirmedRun } from './unconfirmed-run';
+import { findUnconfirmedRun } from './unconfirmed';
 
 export const DISARM_AFTER_NS = 300 * NS_PER_S;
 
