@@ -20,7 +20,7 @@ export type Recogniser = {
 
 export type VoiceEvents = {
   onWord(word: 'START', endTimestampNs: number): void;
-  /** Fires before the recogniser has answered. */
+  /** Fires for START too, before `onWord`. */
   onBurst(burst: Burst): void;
   /** Loudness above the background from 0 to 1, about ten times a second. */
   onLevel(level: number): void;

@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-export const MAX_ATHLETE_LENGTH = 40;
+const MAX_ATHLETE_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 280;
 
 /** Longer than any emoji. One letter can carry endless accents, which would dodge the limits. */

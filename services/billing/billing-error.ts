@@ -1,6 +1,4 @@
-export const BILLING_FAILURES = ['cancelled', 'pending', 'unreachable', 'refused'] as const;
-
-export type BillingFailure = (typeof BILLING_FAILURES)[number];
+export type BillingFailure = 'cancelled' | 'pending' | 'unreachable' | 'refused';
 
 /** For a refusal, the message is the reason that the user sees. */
 export class BillingError extends Error {

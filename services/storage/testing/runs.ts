@@ -8,7 +8,8 @@ let made = 0;
 /** A counted 100 m by the phone's owner, a minute later than the one made before it. */
 export function makeRun(fields: Partial<Sprint> = {}): Sprint {
   made += 1;
-  const { timeMs = 12_400, startedAt = new Date(Date.UTC(2026, 4, 1, 12, made)).toISOString() } = fields;
+  const { timeMs = 12_400, startedAt = new Date(Date.UTC(2026, 4, 1, 12, made)).toISOString() } =
+    fields;
   return {
     id: `run-${made}`,
     distance: 100,
@@ -43,7 +44,9 @@ export function trainingLog(count: number) {
       id,
       distance,
       timeMs: Math.round(distance * (130 - (6 * index) / count + ((index * 7) % 5))),
-      startedAt: new Date(Date.now() - (daysAgo * 1440 - (index % 6) * 5) * MINUTE_MS).toISOString(),
+      startedAt: new Date(
+        Date.now() - (daysAgo * 1440 - (index % 6) * 5) * MINUTE_MS,
+      ).toISOString(),
       athlete: coached ? ['Sam', 'Zoë'][index % 2] : null,
       note: index % 4 === 0 ? 'Headwind, new spikes, felt "flat" over the last 20 m' : null,
       photoPath: `${id}.1.jpg`,
