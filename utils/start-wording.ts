@@ -26,7 +26,7 @@ export function describeStartChoice({
   lastDistance,
 }: Settings) {
   const metres = startMetres[lastDistance];
-  const where = metres === 0 ? 'start at the phone' : `start ${metres} m away`;
+  const where = metres === 0 ? 'start at the phone' : `start ${metres}\u00A0m away`;
   if (startMethod === 'countdown') return `${describeWait(countdownS)} countdown, ${where}`;
   return `${caller === 'start' ? 'Runner calls' : 'Called at phone'}, ${where}`;
 }
