@@ -1,10 +1,12 @@
-import { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 
 import palette from '@/constants/palette.json';
 
 export const DRAWING_BOX = '0 0 280 200';
 
 const STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+
+const LABEL = { fill: palette.ink, fontSize: 13, fontFamily: 'PlusJakartaSans_600SemiBold' };
 
 const POSES = {
   standing: { head: [0, -46], body: 'M0-32V4L-9 46M0 4 9 46M-14 0 0-28 14 0' },
@@ -67,6 +69,12 @@ export function PlacePhoneDrawing() {
         stroke={palette.ink}
         strokeWidth={3}
       />
+      <Text {...LABEL} x={190} y={11} textAnchor="middle">
+        Finish line
+      </Text>
+      <Text {...LABEL} x={210} y={130}>
+        3 to 5 m
+      </Text>
     </>
   );
 }
