@@ -22,7 +22,7 @@ async function nextFrameInfo(lines: AsyncIterator<string[]>) {
 export async function* decodeVideo(file: string): AsyncGenerator<Frame> {
   // Raw video carries no timestamps, so they are read from the log, one line a frame.
   const filter = 'scale=out_range=tv,format=yuv420p,settb=AVTB,showinfo=checksum=0';
-  const output = ['-an', '-vf', filter, '-vsync', 'passthrough', '-f', 'rawvideo', '-'];
+  const output = ['-an', '-vf', filter, '-fps_mode', 'passthrough', '-f', 'rawvideo', '-'];
   const { ffmpeg, succeeded } = runFfmpeg(['-i', asLocalFile(file), ...output]);
   const lines = on(createInterface(ffmpeg.stderr), 'line', { close: ['close'] });
   try {
