@@ -39,6 +39,6 @@ export function describeTravel({
   if (travelMs === 0) return 'Start at the phone: nothing added for sound';
   const amount = `${formatSeconds(Math.abs(travelMs))} s`;
   return caller === 'start'
-    ? `Includes ${amount} for your voice to travel ${startMetres} m`
-    : `${amount} taken off for the ${caller ? 'call' : 'tone'} to travel ${startMetres} m`;
+    ? `Includes ${amount} for your voice to travel ${startMetres}\u00A0m`
+    : `${amount} taken off for the ${caller ? 'call' : 'tone'} to travel ${startMetres}\u00A0m`;
 }
