@@ -1,9 +1,12 @@
+import { clamp } from './statistics';
+
 export type Size = { width: number; height: number };
 
-/** How wide the picture is drawn when it is centred in the view and fills it, or fits inside it. */
-export function drawnWidth(picture: Size, view: Size, fit: 'cover' | 'contain') {
+/** How large the picture is drawn when it is centred in the view and fills it, or fits inside it. */
+export function drawnSize(picture: Size, view: Size, fit: 'cover' | 'contain'): Size {
   const choose = fit === 'cover' ? Math.max : Math.min;
-  return picture.width * choose(view.width / picture.width, view.height / picture.height);
+  const scale = choose(view.width / picture.width, view.height / picture.height);
+  return { width: picture.width * scale, height: picture.height * scale };
 }
 
 export function lineToViewX(lineX: number, pictureWidth: number, viewWidth: number) {
@@ -11,6 +14,6 @@ export function lineToViewX(lineX: number, pictureWidth: number, viewWidth: numb
 }
 
 export function viewXToLine(viewX: number, pictureWidth: number, viewWidth: number) {
-  const visibleX = Math.min(viewWidth, Math.max(0, viewX));
-  return Math.min(1, Math.max(0, 0.5 + (visibleX - viewWidth / 2) / pictureWidth));
+  const visibleX = clamp(viewX, 0, viewWidth);
+  return clamp(0.5 + (visibleX - viewWidth / 2) / pictureWidth, 0, 1);
 }

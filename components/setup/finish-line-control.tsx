@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
-import { drawnWidth, lineToViewX, viewXToLine, type Size } from '@/utils/line-geometry';
+import { drawnSize, lineToViewX, viewXToLine, type Size } from '@/utils/line-geometry';
 
 const HANDLE_SIZE = 56;
 const SCREEN_READER_STEP = 0.01;
@@ -26,7 +26,7 @@ type FinishLineControlProps = {
 
 export function FinishLineControl({ lineX, frame, view, onPlace }: FinishLineControlProps) {
   const viewWidth = view.width;
-  const pictureWidth = drawnWidth(frame, view, 'cover');
+  const pictureWidth = drawnSize(frame, view, 'cover').width;
   const placedX = lineToViewX(lineX, pictureWidth, viewWidth);
   const shownX = useSharedValue(placedX);
   const grabOffset = useSharedValue(0);

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSize } from '@/hooks/use-size';
-import { drawnWidth, lineToViewX, type Size } from '@/utils/line-geometry';
+import { drawnSize, lineToViewX, type Size } from '@/utils/line-geometry';
 
 /** Fills its parent with the whole photo, and draws the finish line on it. */
 export function FinishPhoto({ uri, lineX }: { uri: string; lineX: number }) {
   const [view, measure] = useSize();
   const [photo, setPhoto] = useState<Size | null>(null);
-  const width = view && photo && drawnWidth(photo, view, 'contain');
+  const drawn = view && photo && drawnSize(photo, view, 'contain');
 
   return (
     <View
@@ -24,13 +24,13 @@ export function FinishPhoto({ uri, lineX }: { uri: string; lineX: number }) {
         onLoad={({ source }) => setPhoto(source)}
         style={StyleSheet.absoluteFill}
       />
-      {width && (
+      {drawn && (
         <View
           testID="photo-line"
           className="absolute w-[2px] bg-danger"
           style={{
-            left: lineToViewX(lineX, width, view.width) - 1,
-            height: (width * photo.height) / photo.width,
+            left: lineToViewX(lineX, drawn.width, view.width) - 1,
+            height: drawn.height,
           }}
         />
       )}

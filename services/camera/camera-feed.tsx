@@ -13,6 +13,7 @@ import {
 import type { FrameEvent } from '@/timing/frame-pipeline';
 import type { CameraFault } from '@/types/camera';
 import type { CameraFeedProps } from '@/types/capture';
+import { drawnSize } from '@/utils/line-geometry';
 
 import { holdCamera } from './camera-lock';
 import { createFrameLink } from './frame-link';
@@ -25,17 +26,6 @@ const STEADY: Constraint[] = [
 ];
 /** The list of cameras loads in the background, and looks empty until then. */
 const DEVICE_TIMEOUT_MS = 5000;
-
-type Size = typeof FRAME_SIZE;
-
-/**
- * Android previews at 4:3 whatever shape the frames have. In a box of the frames' shape it is
- * cropped to what they show, so that the line is at the same place in both.
- */
-function coverBox(view: Size, frame: Size): Size {
-  const scale = Math.max(view.width / frame.width, view.height / frame.height);
-  return { width: frame.width * scale, height: frame.height * scale };
-}
 
 export function CameraFeed({ active, request, locked, onEvent, onFault }: CameraFeedProps) {
   const camera = useRef<CameraRef>(null);
@@ -108,7 +98,9 @@ export function CameraFeed({ active, request, locked, onEvent, onFault }: Camera
       {device && session === 'made' && (
         <Camera
           ref={camera}
-          style={coverBox(viewSize, frameSize)}
+          // Android previews at 4:3 whatever shape the frames have. In a box of their shape it is
+          // cropped to what they show, so that the line is at the same place in both.
+          style={drawnSize(frameSize, viewSize, 'cover')}
           device={device}
           isActive={active}
           outputs={[output]}

@@ -1,5 +1,7 @@
 import FFT from 'fft.js';
 
+import { nearestQuantile } from '@/utils/statistics';
+
 const SIZE = 512;
 const HOP = SIZE / 2;
 const BINS = SIZE / 2 + 1;
@@ -38,7 +40,7 @@ export function reduceNoise(clip: Float32Array): Float32Array {
   const spectra = starts.map((start) => spectrumAt(clip, start));
   const gains = Array.from({ length: BINS }, (_, bin) => {
     const powers = Float64Array.from(spectra, (_, frame) => powerAround(spectra, frame, bin));
-    const low = powers.slice().sort()[Math.floor(powers.length * BACKGROUND.quantile)];
+    const low = nearestQuantile(powers.slice(), BACKGROUND.quantile);
     return powers.map((power) =>
       Math.sqrt(Math.max(MIN_GAIN ** 2, 1 - (low * BACKGROUND.toMean) / power || 0)),
     );

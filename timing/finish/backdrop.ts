@@ -1,5 +1,6 @@
+import { spreadEvenly } from '@/utils/statistics';
+
 import { blankPicture, type Grid, type Picture, samplePicture, type Span } from './picture';
-import { spreadEvenly } from './statistics';
 import type { Shot } from './steady';
 
 /** The scene without the runner, and how far each cell may differ from it and still be scenery. */

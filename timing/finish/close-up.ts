@@ -1,7 +1,8 @@
+import { clamp } from '@/utils/statistics';
+
 import { type Backdrop, cutSilhouette, findBackdrop } from './backdrop';
 import type { Figure } from './figure';
 import type { Placed } from './overlay';
-import { clamp } from './statistics';
 import type { Shot } from './steady';
 
 /** The upper body in the shots nearest the line, sampled to the runner's own scale. */

@@ -1,8 +1,9 @@
+import { clamp, leastBy, mean, quantile, range, sum } from '@/utils/statistics';
+
 import type { Grid } from './picture';
 import { vacatedShare } from './motion';
 import { layOver, type Overlay, type Placed } from './overlay';
 import { withoutShade } from './shadow';
-import { clamp, leastBy, mean, quantile, range, sum } from './statistics';
 import type { Survey, Track } from './track';
 
 /** Something upright that keeps its shape along a track. Down is in sketch rows. */

@@ -1,6 +1,7 @@
+import { range } from '@/utils/statistics';
+
 import type { CloseUp } from './close-up';
 import { layOver, type Overlay, type Placed } from './overlay';
-import { range } from './statistics';
 
 /** How far a silhouette may be moved in each round, in body heights. */
 const SEARCH = [

@@ -1,6 +1,7 @@
+import { median, spreadEvenly } from '@/utils/statistics';
+
 import type { Overlay, Placed } from './overlay';
 import type { Grid } from './picture';
-import { median, spreadEvenly } from './statistics';
 
 const SHOTS = 7;
 /** Shots are compared in pairs this far apart, so that even a walker has moved between them. */

@@ -1,9 +1,10 @@
+import { fitLine, quantile } from '@/utils/statistics';
+
 import { takeCloseUp } from './close-up';
 import type { Figure } from './figure';
 import { follow } from './follow';
 import { layOver } from './overlay';
 import { isShadow } from './shadow';
-import { fitLine, quantile } from './statistics';
 import type { Shot } from './steady';
 import { findTorso } from './torso';
 import type { Track } from './track';

@@ -1,7 +1,7 @@
 import type { Frame, Plane } from '@/types/camera';
 import { packedFrame, packedSize } from '@/utils/packed-frame';
+import { leastBy } from '@/utils/statistics';
 
-import { leastBy } from './statistics';
 import type { CrossingWindow } from './watcher';
 
 function stretchPlane(source: Plane, sourceRows: number, target: Plane, rowStep: number) {

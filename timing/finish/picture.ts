@@ -1,4 +1,5 @@
-import { clamp } from './statistics';
+import { clamp } from '@/utils/statistics';
+
 import { blackLevel, type Shot } from './steady';
 
 /** Evenly spaced cells over part of a sketch. Across is in pixels and down in sketch rows. */

@@ -1,11 +1,11 @@
 import { NS_PER_S } from '@/constants/time';
 import type { Crossing } from '@/types/camera';
+import { clamp, leastBy } from '@/utils/statistics';
 
 import { findFigure } from './figure';
 import { measurePassage, type Passage } from './passage';
 import { choosePhoto } from './photo';
 import { withoutShade } from './shadow';
-import { clamp, leastBy } from './statistics';
 import { type Shot, steadyShots } from './steady';
 import { findTrack, surveyShots } from './track';
 import type { CrossingWindow } from './watcher';

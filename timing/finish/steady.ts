@@ -1,7 +1,7 @@
 import { NS_PER_S } from '@/constants/time';
 import type { Frame } from '@/types/camera';
+import { clamp, leastBy, median, range, sum } from '@/utils/statistics';
 
-import { clamp, leastBy, median, range, sum } from './statistics';
 import type { CrossingWindow } from './watcher';
 
 /** A sketch, with what it takes to make it look like the one at the peak. */

@@ -1,6 +1,7 @@
+import { clamp, heaviestStretch, mean, median, quantile, range } from '@/utils/statistics';
+
 import type { CloseUp } from './close-up';
 import type { Overlay } from './overlay';
-import { clamp, heaviestStretch, mean, median, quantile, range } from './statistics';
 
 /** The front of the chest and the depth of the body behind it, in overlay columns. */
 export type Torso = { front: number; depth: number };

@@ -1,6 +1,7 @@
+import { clamp, range } from '@/utils/statistics';
+
 import { type Backdrop, cutSilhouette, findBackdrop, type Silhouette } from './backdrop';
 import type { Grid } from './picture';
-import { clamp, range } from './statistics';
 import type { Shot } from './steady';
 
 /** Steady motion across the frame: `x` pixels from the left at the peak, `speed` pixels a second. */

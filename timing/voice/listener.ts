@@ -1,6 +1,7 @@
 import { SAMPLE_RATE } from '@/constants/audio';
 import { NS_PER_MS, NS_PER_S } from '@/constants/time';
 import type { AudioChunk, Burst } from '@/types/audio';
+import { clamp } from '@/utils/statistics';
 
 import { cutClip, TRAIL_STEPS } from './clip';
 import { judgeLikeness } from './likeness';
@@ -80,7 +81,7 @@ export class Listener {
     this.background = this.track.measureBackground();
     const loudest = Math.max(...loudness.slice(loudness.length - LEVEL_STEPS, loudness.length));
     const level = (toDb(loudest / this.background) - LEVEL_DB.from) / (LEVEL_DB.to - LEVEL_DB.from);
-    this.events.onLevel(Math.min(1, Math.max(0, level)));
+    this.events.onLevel(clamp(level, 0, 1));
   }
 
   private consider(vowel: Vowel): void {

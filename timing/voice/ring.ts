@@ -35,8 +35,3 @@ export class Ring {
     return copy;
   }
 }
-
-/** Sorts `values` in place. */
-export function quantile(values: Float64Array, share: number): number {
-  return values.sort()[Math.floor(values.length * share)];
-}

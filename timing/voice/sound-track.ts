@@ -1,7 +1,8 @@
 import { NS_PER_MS } from '@/constants/time';
+import { nearestQuantile } from '@/utils/statistics';
 
 import { highPass, lowPass } from './biquad';
-import { quantile, Ring } from './ring';
+import { Ring } from './ring';
 import { fromDb, SAMPLES_PER_STEP, STEP_MS, steps } from './steps';
 
 /** The two formants of "ar", which carry furthest. Wind lies below them and birds above. */
@@ -56,13 +57,13 @@ export class SoundTrack {
   measureBackground(): number {
     const { loudness } = this;
     const recent = loudness.slice(loudness.length - BACKGROUND_STEPS, loudness.length);
-    return Math.max(quantile(recent, BACKGROUND_QUANTILE), QUIETEST_BACKGROUND);
+    return Math.max(nearestQuantile(recent, BACKGROUND_QUANTILE), QUIETEST_BACKGROUND);
   }
 
   /** `step` may have a fraction. The median evens out jitter and still follows a gap. */
   timeNs(step: number): number {
     const whole = Math.round(step);
     const nearby = this.originsNs.slice(whole - JITTER_REACH, whole + JITTER_REACH);
-    return quantile(nearby, 0.5) + step * NS_PER_STEP;
+    return nearestQuantile(nearby, 0.5) + step * NS_PER_STEP;
   }
 }

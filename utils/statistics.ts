@@ -6,6 +6,11 @@ export function quantile(values: ArrayLike<number>, share: number): number {
   return sorted[below] + (at - below) * (sorted[Math.ceil(at)] - sorted[below]);
 }
 
+/** Like `quantile`, but always one of the values, which it sorts in place. */
+export function nearestQuantile(values: Float64Array, share: number): number {
+  return values.sort()[Math.floor(values.length * share)];
+}
+
 export const median = (values: ArrayLike<number>) => quantile(values, 0.5);
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
