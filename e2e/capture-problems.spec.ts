@@ -1,7 +1,7 @@
 import { openApp } from './support/open-app';
 import { expect, test } from './support/rig';
-import { COUNTDOWN_50_M, startByCountdown, touchLine } from './support/sprint-steps';
-import { button, openTab } from './time-tab';
+import { COUNTDOWN_50_M, startByCountdown } from './support/sprint-steps';
+import { button, openTab, touchLine } from './time-tab';
 
 const MOVED = 'Camera moved – re-place the line';
 

@@ -11,8 +11,11 @@ export const resultTime = (page: Page) => page.getByTestId('result-time');
 export const runningClock = (page: Page) => page.getByTestId('running-clock');
 export const historyRows = (page: Page) => button(page, /^\d+\.\d\d seconds/);
 
+/** Leaves the line where it is, which is enough for it to count as placed. */
+export const touchLine = (page: Page) => page.getByRole('slider', { name: 'Finish line' }).click();
+
 export async function placeLineAndArm(page: Page) {
-  await page.getByRole('slider', { name: 'Finish line' }).click();
+  await touchLine(page);
   await button(page, 'Ready').click();
 }
 

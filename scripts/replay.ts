@@ -1,8 +1,8 @@
 import { Command, InvalidArgumentError } from 'commander';
-import { resolve } from 'node:path';
 import { z } from 'zod';
 
 import { DISTANCES } from '@/constants/distances';
+import { fromUser } from '@/scripts/user-path';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/types/settings';
 import { callerSchema, distanceSchema, lineXSchema } from '@/types/sprint';
 
@@ -21,9 +21,6 @@ const flag =
     if (!parsed.success) throw new InvalidArgumentError(`It must be ${expected}.`);
     return parsed.data;
   };
-
-/** npm runs scripts in the project's root, but paths are meant from where the user stands. */
-const fromUser = (path: string) => resolve(process.env.INIT_CWD ?? '', path);
 
 async function replay(file: string, options: ReplayOptions & { photo?: string; json?: boolean }) {
   const session = await replayFile(fromUser(file), options);

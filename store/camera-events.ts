@@ -2,9 +2,9 @@ import { CAMERA_PROBLEMS } from '@/constants/camera-problems';
 import { nowNs } from '@/services/clock';
 import { refineCrossing } from '@/timing/finish/refine';
 import type { FrameEvent } from '@/timing/frame-pipeline';
-import type { Crossing } from '@/types/camera';
+import type { CameraProblem, Crossing } from '@/types/camera';
 
-import { useCameraStore, type CameraProblem } from './camera-store';
+import { useCameraStore } from './camera-store';
 import { interruptSession } from './interruptions';
 import { dispatch, useSessionStore } from './session-store';
 import { setLineTest, useSetupStore } from './setup-store';

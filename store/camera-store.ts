@@ -2,12 +2,10 @@ import { create } from 'zustand';
 
 import { getCameraPermission, requestCameraPermission } from '@/services/camera/camera-permission';
 import { nowNs } from '@/services/clock';
-import type { CameraFault, CameraStatus } from '@/types/camera';
+import type { CameraProblem, CameraStatus } from '@/types/camera';
 import type { Permission } from '@/types/capture';
 
 import { useCaptureSource } from './setup-store';
-
-export type CameraProblem = CameraFault | 'stalled';
 
 type CameraState = {
   /** Null until the system has answered. */

@@ -56,3 +56,6 @@ export type CameraStatus = {
 };
 
 export type CameraFault = 'denied' | 'missing' | 'busy' | 'unsupported' | 'bad-clock' | 'failed';
+
+/** A stall is noticed by the app, not reported by the camera. */
+export type CameraProblem = CameraFault | 'stalled';

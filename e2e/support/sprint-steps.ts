@@ -3,9 +3,6 @@ import { expect, type Page } from '@playwright/test';
 import { placeLineAndArm, resultTime } from '../time-tab';
 import type { Rig } from './rig';
 
-/** Leaves the line where it is, which is enough for it to count as placed. */
-export const touchLine = (page: Page) => page.getByRole('slider', { name: 'Finish line' }).click();
-
 export const expectListening = (page: Page) =>
   expect(page.getByText('Listening', { exact: true })).toBeVisible({ timeout: 60_000 });
 

@@ -26,16 +26,13 @@ export async function* decodeVideo(file: string): AsyncGenerator<Frame> {
   const { ffmpeg, succeeded } = runFfmpeg(['-i', asLocalFile(file), ...output]);
   const lines = on(createInterface(ffmpeg.stderr), 'line', { close: ['close'] });
   try {
-    const first = await nextFrameInfo(lines);
-    if (!first) throw new Error(`Cannot decode the picture in ${file}.`);
-    const { width, height } = first;
-    let info: typeof first | null = first;
-    let isFirst = true;
+    let info = await nextFrameInfo(lines);
+    if (!info) throw new Error(`Cannot decode the picture in ${file}.`);
+    const { width, height } = info;
     for await (const pixels of readBlocks(ffmpeg.stdout, packedSize(width, height))) {
-      if (!isFirst) info = await nextFrameInfo(lines);
-      isFirst = false;
       if (!info) break;
       yield packedFrame(pixels, { timestampNs: info.timestampNs, width, height, fullRange: false });
+      info = await nextFrameInfo(lines);
     }
     if (!(await succeeded)) throw new Error(`Cannot decode the picture in ${file}.`);
   } finally {
