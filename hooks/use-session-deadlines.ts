@@ -15,7 +15,7 @@ function tick() {
   const changed = dispatch({ type: 'tick', nowNs: nowNs() });
   if (changed && useSessionStore.getState().state === 'idle') {
     sound('warning');
-    notify('No START was heard for 5 minutes, so the timer is disarmed.', 'lasting');
+    notify('No START was heard for 5 minutes: disarmed.', 'lasting');
   }
   if (nowNs() >= (useResultStore.getState().autoSaveNs ?? Infinity)) autoSaveResult();
 }
