@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { TabBar } from '@/components/ui/tab-bar';
 import palette from '@/constants/palette.json';
@@ -14,6 +16,9 @@ import { RunDetailScreen } from './screens/run-detail-screen';
 import { SettingsScreen } from './screens/settings-screen';
 import { TimeScreen } from './screens/time-screen';
 import { TutorialScreen } from './screens/tutorial-screen';
+
+// It is off by default in a browser, where the keyboard could then reach the tabs behind.
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();

@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { addDays } from 'date-fns';
 
+import { expectAccessible } from './support/accessibility';
 import { openApp } from './support/open-app';
 import { expect, test } from './support/rig';
 
@@ -35,12 +35,6 @@ async function relaunchAndExpect(page, status) {
   await page.reload();
   await openSettings(page);
   await expect(visibleText(page, status)).toBeVisible();
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(grave).toEqual([]);
 }
 
 test.beforeEach(({ page }) => openApp(page, { sprintsUsed: 3 }));

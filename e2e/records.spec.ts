@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 import Papa from 'papaparse';
 
 import { makeRun, trainingLog } from '@/services/storage/testing/runs';
 
+import { expectAccessible } from './support/accessibility';
 import { storedPhotoNames, storeRuns } from './support/store-runs';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
@@ -205,11 +205,7 @@ test('on a small phone, with a 40-letter name, every screen fits and passes axe'
   page,
 }) => {
   async function check() {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    const serious = violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    );
-    expect(serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+    await expectAccessible(page);
     const shownNames = page.getByText(/WWW/).and(page.locator(':not([aria-hidden=true] *)'));
     for (const name of await shownNames.filter({ visible: true }).all()) {
       const { x, width } = await name.boundingBox();
