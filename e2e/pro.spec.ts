@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns';
 
 import { expectAccessible } from './support/accessibility';
-import { openApp } from './support/open-app';
+import { openApp, relaunch } from './support/open-app';
 import { expect, test } from './support/rig';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -32,7 +32,7 @@ async function buy(page, plan, action) {
 }
 
 async function relaunchAndExpect(page, status) {
-  await page.reload();
+  await relaunch(page);
   await openSettings(page);
   await expect(visibleText(page, status)).toBeVisible();
 }

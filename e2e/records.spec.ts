@@ -6,6 +6,7 @@ import Papa from 'papaparse';
 import { makeRun, trainingLog } from '@/services/storage/testing/runs';
 
 import { expectAccessible } from './support/accessibility';
+import { relaunch } from './support/open-app';
 import { storedPhotoNames, storeRuns } from './support/store-runs';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
@@ -55,7 +56,7 @@ test('the tutorial shows once, ends in Setup and can be replayed', async ({ page
   await button(page, 'Continue').click();
   await expect(button(page, 'Ready')).toBeVisible();
 
-  await page.reload();
+  await relaunch(page);
   await openTab(page, 'Settings');
   await button(page, 'Replay tutorial').click();
   await button(page, 'Skip').click();
@@ -92,7 +93,7 @@ test('a note stops at 280 characters and is there after a reload', async ({ page
   await expect(page.getByText('280/280')).toBeVisible();
   await expect.poll(() => storedText(page)).toContain('🏃🏽‍♀️');
 
-  await page.reload();
+  await relaunch(page);
   await openTab(page, 'History');
   await rows(page).click();
   await expect(note(page)).toHaveValue(`So ${'🏃🏽‍♀️'.repeat(277)}`);
@@ -170,7 +171,7 @@ test('settings are remembered, and Delete all data keeps the used quota', async 
   expect(await storedText(page)).not.toContain('Sam');
   expect(await storedPhotoNames(page)).toEqual([]);
 
-  await page.reload();
+  await relaunch(page);
   await expect(page.getByText('2 free sprints left')).toBeVisible();
   await openTab(page, 'Settings');
   await expect(page.getByRole('switch', { name: 'Start beep' })).not.toBeChecked();

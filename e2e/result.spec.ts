@@ -1,4 +1,4 @@
-import { openApp } from './support/open-app';
+import { openApp, relaunch } from './support/open-app';
 import { expect, test } from './support/rig';
 import { button, expectHistory, placeLineAndArm, radio, resultTime, shown } from './time-tab';
 
@@ -39,7 +39,7 @@ test('Next Sprint saves the last free run, then opens the Paywall', async ({ pag
   await sprint(page, rig, 12.4, { sprintsUsed: 2 });
   await button(page, 'Next Sprint').click();
   await expect(button(page, 'Restore Purchases')).toBeVisible();
-  await page.reload();
+  await relaunch(page);
   await expectHistory(page, [/^12\.40/]);
 });
 

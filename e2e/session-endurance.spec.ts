@@ -1,4 +1,4 @@
-import { openApp } from './support/open-app';
+import { openApp, waitForWrites } from './support/open-app';
 import { expect, test } from './support/rig';
 import { expectListening, getReady } from './support/sprint-steps';
 import { button, openTab } from './time-tab';
@@ -57,6 +57,7 @@ test('thirty sprints leave memory flat, and no listener, stream or photo behind'
   await openTab(page, 'History');
   await expect.poll(rig.streams).toMatchObject({ camera: { live: 0 }, microphone: { live: 0 } });
   await expect(button(page, '6.50 seconds, 50 m, Me').first()).toBeVisible();
+  await waitForWrites(page);
   const { sprintsUsed } = await page.evaluate(() => JSON.parse(localStorage.usage).data);
   expect(sprintsUsed).toBe(SPRINTS);
 });

@@ -1,4 +1,4 @@
-import { openApp } from './support/open-app';
+import { openApp, relaunch } from './support/open-app';
 import { expect, test, type Rig } from './support/rig';
 import {
   COUNTDOWN_50_M,
@@ -90,7 +90,7 @@ test('listening resumes after a call, and a Result outlives the next one', async
   const timeS = await readResultS(page);
   await rig.set({ hidden: true });
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
-  await page.reload();
+  await relaunch(page);
   await openTab(page, 'History');
   await expect(page.getByText(timeS.toFixed(2))).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { openApp } from './support/open-app';
+import { openApp, relaunch, waitForWrites } from './support/open-app';
 import { expect, test } from './support/rig';
 import {
   button,
@@ -12,7 +12,11 @@ import {
 } from './time-tab';
 
 const line = (page) => page.getByRole('slider', { name: 'Finish line' });
-const storedLineX = (page) => page.evaluate(() => JSON.parse(localStorage.settings).data.lastLineX);
+
+async function storedLineX(page) {
+  await waitForWrites(page);
+  return page.evaluate(() => JSON.parse(localStorage.settings).data.lastLineX);
+}
 
 test('the line is dragged and nudged, and must be touched again after a launch', async ({
   page,
@@ -32,7 +36,7 @@ test('the line is dragged and nudged, and must be touched again after a launch',
   await button(page, 'Move the line one pixel right').click();
   await expect.poll(() => storedLineX(page)).toBeCloseTo(dragged + 1 / 360, 6);
 
-  await page.reload();
+  await relaunch(page);
   await expect(line(page)).toHaveAttribute('aria-valuenow', '25');
   await rig.advance(1);
   await expect(button(page, 'Ready')).toBeDisabled();
@@ -69,7 +73,7 @@ test('start options are checked, kept for each distance and used for the time', 
   await page.getByRole('textbox', { name: /^Metres/ }).fill(' 137,0 m');
   await button(page, 'Close').click();
 
-  await page.reload();
+  await relaunch(page);
   await radio(page, '100 m').click();
   await expect(shown(page, 'Called at phone, start 100 m away')).toBeVisible();
   await radio(page, '200 m').click();

@@ -18,3 +18,12 @@ export async function openApp(page: Page, { pro, sprintsUsed = 0, settings }: Re
   }, stored);
   await page.goto('/');
 }
+
+/** A change shows at once and is written a moment later. Writes queue on this lock, in order. */
+export const waitForWrites = (page: Page) =>
+  page.evaluate(() => navigator.locks.request('stored-data', () => {}));
+
+export async function relaunch(page: Page) {
+  await waitForWrites(page);
+  await page.reload();
+}
