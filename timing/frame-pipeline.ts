@@ -1,6 +1,6 @@
 import type { CameraStatus, Frame, WatchRequest } from '@/types/camera';
 
-import { createWatcher, watchFrame, type CrossingWindow } from './finish/watcher';
+import { createWatcher, pauseWatcher, watchFrame, type CrossingWindow } from './finish/watcher';
 import { createMovementMonitor, watchForMove } from './scene/movement';
 import { createStatusMeter, measureStatus } from './scene/status';
 
@@ -27,8 +27,12 @@ export function processFrame(
   const { placement } = request;
   const movedNs = watchForMove(pipeline.monitor, frame, placement);
   if (movedNs !== null) emit({ kind: 'moved', timestampNs: movedNs, placement });
-  const window = request.watching ? watchFrame(pipeline.watcher, frame, request) : null;
-  if (window) emit({ kind: 'window', window });
+  if (request.watching) {
+    const window = watchFrame(pipeline.watcher, frame, request);
+    if (window) emit({ kind: 'window', window });
+  } else {
+    pauseWatcher(pipeline.watcher);
+  }
   const status = measureStatus(pipeline.meter, frame);
   if (status) emit({ kind: 'status', status });
 }

@@ -158,6 +158,12 @@ export function flushWatcher({ watch }: Watcher): CrossingWindow | null {
   return cutWindow(watch, watch.trigger.events.splice(0)[0], watch.trigger.lastNs);
 }
 
+/** Drops an event still in its tail, which would otherwise be handed on when watching resumes. */
+export function pauseWatcher({ watch }: Watcher) {
+  'worklet';
+  watch?.trigger.events.splice(0);
+}
+
 /** Call on every frame. Returns the frames around a change on the line, 0.3 to 0.5 s after it. */
 export function watchFrame(
   watcher: Watcher,
