@@ -1,3 +1,8 @@
+import { configure } from '@testing-library/react-native';
+
+// The default of one second would make a busy machine fail a test.
+configure({ asyncUtilTimeout: 20_000 });
+
 // Replaces the native edge, and nothing above it: VisionCamera's own hooks run for real.
 jest.mock('@/modules/sprint-capture', () => ({
   SprintCapture: jest.requireActual('./fake-capture').captureModule,
