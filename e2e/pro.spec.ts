@@ -3,8 +3,8 @@ import { addDays } from 'date-fns';
 import { expectAccessible } from './support/accessibility';
 import { openApp, relaunch } from './support/open-app';
 import { expect, test } from './support/rig';
+import { button, openTab } from './time-tab';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const visibleText = (page, text) => page.getByText(text).filter({ visible: true });
 const paywall = (page) => page.getByRole('heading', { name: 'Pro', exact: true });
 
@@ -18,10 +18,8 @@ const setStore = (page, account, { announce = false } = {}) =>
     [JSON.stringify(account), announce],
   );
 
-const openSettings = (page) => page.getByRole('tab', { name: 'Settings' }).click();
-
 async function openPaywall(page) {
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await page.getByRole('button', { name: /^(Get|Manage) Pro$/ }).click();
   await expect(paywall(page)).toBeVisible();
 }
@@ -33,7 +31,7 @@ async function buy(page, plan, action) {
 
 async function relaunchAndExpect(page, status) {
   await relaunch(page);
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await expect(visibleText(page, status)).toBeVisible();
 }
 

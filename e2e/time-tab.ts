@@ -9,7 +9,7 @@ export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 export const resultTime = (page: Page) => page.getByTestId('result-time');
 export const runningClock = (page: Page) => page.getByTestId('running-clock');
-export const historyRows = (page: Page) => button(page, /^\d+\.\d\d seconds/);
+export const historyRows = (page: Page) => button(page, /^\d+\.\d\d seconds, /);
 
 /** Leaves the line where it is, which is enough for it to count as placed. */
 export const touchLine = (page: Page) => page.getByRole('slider', { name: 'Finish line' }).click();

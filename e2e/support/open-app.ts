@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { STORAGE_LOCK } from '@/constants/storage';
 import { encode } from '@/services/storage/format';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/types/settings';
 import { usageSchema } from '@/types/usage';
@@ -21,7 +22,7 @@ export async function openApp(page: Page, { pro, sprintsUsed = 0, settings }: Re
 
 /** A change shows at once and is written a moment later. Writes queue on this lock, in order. */
 export const waitForWrites = (page: Page) =>
-  page.evaluate(() => navigator.locks.request('stored-data', () => {}));
+  page.evaluate((lock) => navigator.locks.request(lock, () => {}), STORAGE_LOCK);
 
 export async function relaunch(page: Page) {
   await waitForWrites(page);

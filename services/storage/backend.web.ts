@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 
+import { STORAGE_LOCK } from '@/constants/storage';
 import type { Backend } from '@/types/storage';
 
 const folder = createStore('voice-sprint-timer', 'photos');
@@ -18,6 +19,6 @@ export const backend: Backend = {
       return { uri, close: () => URL.revokeObjectURL(uri) };
     },
   },
-  inTurn: async (task) => navigator.locks.request('stored-data', task),
+  inTurn: async (task) => navigator.locks.request(STORAGE_LOCK, task),
   onOutsideChange: (listener) => window.addEventListener('storage', listener),
 };
