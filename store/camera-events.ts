@@ -1,6 +1,6 @@
 import { CAMERA_PROBLEMS } from '@/constants/camera-problems';
 import { nowNs } from '@/services/clock';
-import { refineCrossing } from '@/timing/finish/refine';
+import { findCrossings } from '@/timing/finish/refine';
 import type { FrameEvent } from '@/timing/frame-pipeline';
 import type { CameraProblem, Crossing } from '@/types/camera';
 
@@ -30,8 +30,7 @@ export function handleFrameEvent(event: FrameEvent) {
   } else if (event.kind === 'moved') {
     handleMove(event.timestampNs, event.placement);
   } else {
-    const crossing = refineCrossing(event.window);
-    if (crossing) handleCrossing(crossing);
+    findCrossings(event.window).forEach(handleCrossing);
   }
 }
 

@@ -1,6 +1,6 @@
 import { NS_PER_MS, NS_PER_S } from '@/constants/time';
 
-import { refineCrossing } from './finish/refine';
+import { findCrossings } from './finish/refine';
 import { createScene, film } from './finish/testing/scene';
 import { createFramePipeline, processFrame } from './frame-pipeline';
 
@@ -15,7 +15,7 @@ it.each([0.5, 2])('reports only the new runner after %s s of not watching', (pau
     processFrame(pipeline, frame, request, (event) => events.push(event));
   }
 
-  const crossings = events.flatMap(({ window }) => (window && refineCrossing(window)) ?? []);
+  const crossings = events.flatMap(({ window }) => (window ? findCrossings(window) : []));
   expect(crossings).toHaveLength(1);
   expect(Math.abs(crossings[0].timestampNs - secondNs)).toBeLessThan(10 * NS_PER_MS);
 });

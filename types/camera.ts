@@ -32,10 +32,23 @@ export type FinishLine = {
 export type Crossing = {
   /** When the front of the torso reached the line. */
   timestampNs: number;
-  /** False for a walker, such as the runner coming back to the phone. */
-  atRunningSpeed: boolean;
+  /** At the line, and positive. It takes a body's height as 1.72 m. */
+  speedMps: number;
+  /** Which way it was heading in the picture. */
+  direction: 'left' | 'right';
+  /** The body's height as a share of the frame's, which stands for the lane. */
+  size: number;
+  /** Timed from the track (a hidden line, a gap in the frames, a merge), so maybe over 15 ms off. */
+  estimated: boolean;
   /** The frame nearest the crossing. It owns its buffers. */
   photo: Frame;
+  /**
+   * The camera's own frames from 0.1 s before to 0.1 s after, oldest first, with their timestamps.
+   * They show the whole picture in its true proportions, all at one size of at most 640 by 360,
+   * either way up. Scaling takes a tenth of a second without a JIT, so call it once the time is
+   * shown. Until it is dropped, the function holds on to the frames that it scales.
+   */
+  film: () => Frame[];
 };
 
 /** What the app asks of the frame thread. */

@@ -2,7 +2,7 @@ import { PRESET_START_METRES, type Distance } from '@/constants/distances';
 import { NS_PER_S } from '@/constants/time';
 import { probe } from '@/scripts/media/ffmpeg';
 import { createNodeRecogniser } from '@/scripts/media/node-recogniser';
-import { refineCrossing } from '@/timing/finish/refine';
+import { findCrossings } from '@/timing/finish/refine';
 import { flushWatcher } from '@/timing/finish/watcher';
 import { createFramePipeline, processFrame, type FrameEvent } from '@/timing/frame-pipeline';
 import {
@@ -60,8 +60,8 @@ export async function replayFile(file: string, options: ReplayOptions): Promise<
   const request = { lineX, sensitivity, watching: true, placement: 0 };
   function handleFrameEvent(event: FrameEvent) {
     if (event.kind === 'moved') apply({ type: 'camera-moved', atNs: event.timestampNs });
-    const crossing = event.kind === 'window' && refineCrossing(event.window);
-    if (crossing) apply({ type: 'crossing', crossing });
+    if (event.kind !== 'window') return;
+    for (const crossing of findCrossings(event.window)) apply({ type: 'crossing', crossing });
   }
 
   for await (const item of readTimeline(file, { video: hasVideo, audio: hasAudio && byVoice })) {

@@ -1,27 +1,39 @@
+import { NS_PER_MS } from '@/constants/time';
 import type { Frame, Plane } from '@/types/camera';
 import { packedFrame, packedSize } from '@/utils/packed-frame';
 import { leastBy } from '@/utils/statistics';
 
 import type { CrossingWindow } from './watcher';
 
-function stretchPlane(source: Plane, sourceRows: number, target: Plane, rowStep: number) {
-  const columns = target.bytesPerRow;
-  for (let row = 0, to = 0; to < target.data.length; row++) {
-    let from = Math.min(sourceRows - 1, Math.floor(row / rowStep)) * source.bytesPerRow;
-    for (const end = to + columns; to < end; from += source.bytesPerSample) {
-      target.data[to++] = source.data[from];
-    }
+const FILM = { reachNs: 100 * NS_PER_MS, longSide: 640, shortSide: 360 };
+
+function scalePlane(source: Plane, columns: number, rows: number, target: Plane) {
+  const [{ data: from }, { data: to, bytesPerRow: width }] = [source, target];
+  const height = to.length / width;
+  const offsets = Int32Array.from(
+    { length: width },
+    (_, x) => Math.floor(((x + 0.5) * columns) / width) * source.bytesPerSample,
+  );
+  for (let y = 0, last = -1; y < height; y++) {
+    const start = Math.floor(((y + 0.5) * rows) / height) * source.bytesPerRow;
+    let at = y * width;
+    if (start === last) to.copyWithin(at, at - width, at);
+    else if (width === columns && source.bytesPerSample === 1)
+      to.set(from.subarray(start, start + width), at);
+    else for (let x = 0; x < width; x++) to[at++] = from[start + offsets[x]];
+    last = start;
   }
 }
 
-function stretchSketch(sketch: Frame, height: number, rowStep: number): Frame {
-  const { timestampNs, width, fullRange } = sketch;
+function scaleFrame(source: Frame, width: number, height: number): Frame {
+  const { timestampNs, fullRange } = source;
   const pixels = new Uint8Array(packedSize(width, height));
-  const photo = packedFrame(pixels, { timestampNs, width, height, fullRange });
-  stretchPlane(sketch.luma, sketch.height, photo.luma, rowStep);
-  stretchPlane(sketch.cb, Math.ceil(sketch.height / 2), photo.cb, rowStep);
-  stretchPlane(sketch.cr, Math.ceil(sketch.height / 2), photo.cr, rowStep);
-  return photo;
+  const frame = packedFrame(pixels, { timestampNs, width, height, fullRange });
+  const [columns, rows] = [Math.ceil(source.width / 2), Math.ceil(source.height / 2)];
+  scalePlane(source.luma, source.width, source.height, frame.luma);
+  scalePlane(source.cb, columns, rows, frame.cb);
+  scalePlane(source.cr, columns, rows, frame.cr);
+  return frame;
 }
 
 /**
@@ -34,5 +46,20 @@ export function choosePhoto(window: CrossingWindow, momentNs: number, toleranceN
   const sketch = leastBy(window.sketches, away);
   return photo && away(photo) <= away(sketch) + toleranceNs
     ? photo
-    : stretchSketch(sketch, window.height, window.rowStep);
+    : scaleFrame(sketch, sketch.width, window.height);
+}
+
+/** The frames around a moment, to be scaled later. Across a gap, they are the ones beside it. */
+export function prepareFilm({ sketches, height }: CrossingWindow, momentNs: number): () => Frame[] {
+  const { width } = sketches[0];
+  const [long, short] = [Math.max(width, height), Math.min(width, height)];
+  const scale = Math.min(1, FILM.longSide / long, FILM.shortSide / short);
+  const scaled = (length: number) => Math.max(1, Math.round(length * scale));
+  const after = sketches.findIndex(({ timestampNs }) => timestampNs > momentNs);
+  const before = (after < 0 ? sketches.length : after) - 1;
+  const frames = sketches.filter(
+    ({ timestampNs }, i) =>
+      Math.abs(timestampNs - momentNs) <= FILM.reachNs || i === before || i === after,
+  );
+  return () => frames.map((frame) => scaleFrame(frame, scaled(width), scaled(height)));
 }

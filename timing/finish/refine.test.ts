@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { NS_PER_MS, NS_PER_S } from '@/constants/time';
 
-import { refineCrossing } from './refine';
-import { findCrossings, findWindows } from './testing/find-crossings';
+import { findCrossings } from './refine';
+import { watchCrossings, findWindows } from './testing/find-crossings';
 import { createScene, film } from './testing/scene';
 
 const torsoNs = 1.2037 * NS_PER_S;
@@ -13,7 +13,7 @@ const errorMs = (crossing, truthNs = torsoNs) =>
 
 function run(mover, { fps = 60, untilS = 1.8, ...options } = {}) {
   const scene = createScene({ movers: mover ? [{ torsoNs, ...mover }] : [], ...options });
-  return findCrossings(film(scene, fps, untilS), { lineX: options.lineX ?? 0.5 });
+  return watchCrossings(film(scene, fps, untilS), { lineX: options.lineX ?? 0.5 });
 }
 
 function expectOne(crossings, withinMs) {
@@ -34,7 +34,7 @@ describe('a sprinter', () => {
     });
     fc.assert(
       fc.property(mover, between(0, 1), fc.constantFrom(30, 60, 120), (runner, lineX, fps) => {
-        expect(expectOne(run(runner, { lineX, fps }), 10).atRunningSpeed).toBe(true);
+        expect(expectOne(run(runner, { lineX, fps }), 10).direction).toBe(runner.direction);
       }),
       { seed: 3, numRuns: 15 },
     );
@@ -53,7 +53,7 @@ describe('a sprinter', () => {
   it('is timed through dropped frames and a change of rate', () => {
     const scene = createScene({ movers: [{ torsoNs }] });
     const frames = [...film(scene, 120, 1.15), ...film(scene, 30, 1.8, 1.15)];
-    expectOne(findCrossings(frames.filter((_, i) => i % 7 !== 0 && i % 5 !== 0)), 5);
+    expectOne(watchCrossings(frames.filter((_, i) => i % 7 !== 0 && i % 5 !== 0)), 5);
   });
 
   it('is timed when the stream ends just after the line', () => {
@@ -87,12 +87,12 @@ describe('someone testing at home', () => {
 
   it('is timed at a walk, and is not taken for a runner', () => {
     const crossings = run({ speed: 0.8, lean: 0 }, { untilS: 2.5 });
-    expect(expectOne(crossings, 15).atRunningSpeed).toBe(false);
+    expect(expectOne(crossings, 15).speedMps).toBeLessThan(1.9);
   });
 
   it('is timed with their legs out of the frame', () => {
     const crossings = run({ height: 2, top: 0, speed: 0.7, lean: 0 }, webcam);
-    expect(expectOne(crossings, 30).atRunningSpeed).toBe(false);
+    expect(expectOne(crossings, 30).speedMps).toBeLessThan(1.9);
   });
 
   it.each([0.5, 3])('can use a plain block, at %d heights a second', (speed) => {
@@ -119,12 +119,12 @@ describe('no finish comes from', () => {
     const scene = createScene({ movers: mover ? [{ torsoNs, ...mover }] : [], ...options });
     const windows = findWindows(film(scene, fps, 2.2), { sensitivity: 'high' });
     expect(windows.length).toBeGreaterThan(0);
-    expect(windows.map(refineCrossing).filter(Boolean)).toEqual([]);
+    expect(windows.flatMap(findCrossings)).toEqual([]);
   });
 
   it('a distant passer-by', () => {
     const scene = createScene({ movers: [{ torsoNs, height: 0.07, top: 0.42, speed: 1 }] });
-    expect(findCrossings(film(scene, 30, 2.2), { sensitivity: 'high' })).toEqual([]);
+    expect(watchCrossings(film(scene, 30, 2.2), { sensitivity: 'high' })).toEqual([]);
   });
 });
 
@@ -133,13 +133,13 @@ describe('the photo', () => {
   const nearest = scene(1.2 * NS_PER_S);
 
   it('is the very frame nearest the crossing', () => {
-    expect(findCrossings(film(scene, 120, 1.8))[0].photo).toEqual(nearest);
+    expect(watchCrossings(film(scene, 120, 1.8))[0].photo).toEqual(nearest);
   });
 
   it('is a full-size sketch of that frame when no whole one was kept', () => {
     const tall = createScene({ width: 360, height: 640, movers: [{ torsoNs }] });
     const [window] = findWindows(film(tall, 30, 1.8));
-    const { photo } = refineCrossing({ ...window, photos: [] });
+    const [{ photo }] = findCrossings({ ...window, photos: [] });
     expect(photo).toMatchObject({ timestampNs: nearest.timestampNs, width: 360, height: 640 });
     const row = ({ luma }) => luma.data.slice(300 * 360, 301 * 360);
     expect(row(photo)).toEqual(row(tall(nearest.timestampNs)));
@@ -165,7 +165,7 @@ it('never throws or gives an impossible time, whatever moves through whatever fr
   fc.assert(
     fc.property(options, fc.constantFrom(2, 10, 30), (scene, fps) => {
       const frames = film(createScene(scene), fps, 1.5);
-      for (const { timestampNs } of findCrossings(frames, { lineX: scene.lineX })) {
+      for (const { timestampNs } of watchCrossings(frames, { lineX: scene.lineX })) {
         expect(timestampNs).toBeGreaterThanOrEqual(-10 * NS_PER_MS);
         expect(timestampNs).toBeLessThanOrEqual(1.5 * NS_PER_S);
       }

@@ -4,7 +4,7 @@ import { clamp, leastBy } from '@/utils/statistics';
 
 import { findFigure } from './figure';
 import { measurePassage, type Passage } from './passage';
-import { choosePhoto } from './photo';
+import { choosePhoto, prepareFilm } from './photo';
 import { withoutShade } from './shadow';
 import { type Shot, steadyShots } from './steady';
 import { findTrack, surveyShots } from './track';
@@ -17,6 +17,7 @@ const MIN_SPEED = 0.08;
 /** A close measurement must confirm the speed that it set out from, within this share. */
 const SPEED_AGREEMENT = 0.18;
 const ATTEMPTS = 3;
+const BODY_HEIGHT_M = 1.72;
 
 // In body heights, or body heights a second.
 const MAX_SCATTER = 0.07;
@@ -24,8 +25,6 @@ const MAX_SCATTER = 0.07;
 const LIMB = { depth: 0.33, scatter: 0.02, heightShare: 0.3 };
 /** Twice the world record, which leaves room for a height measured short. */
 const MAX_SPEED = 14;
-/** A brisk walk is under 1 and a slow jog 1.2. */
-const RUNNING_SPEED = 1.1;
 /** How far the middle of a body can be from the front of its chest. */
 const MAX_AHEAD = 0.25;
 /** How far off the line the runner may be in a sharp photo before a coarser one is preferred. */
@@ -77,20 +76,30 @@ function crossingTime({ track, torso, height }: Passage, line: number, window: C
   return clamp(window.onsetNs, middleNs - MAX_AHEAD * height * nsPerPixel, middleNs);
 }
 
-/** When the front of a torso reached the line, or null for a false trigger. */
-export function refineCrossing(window: CrossingWindow): Crossing | null {
+/** Everyone whose torso reached the line within the window's span, in order. */
+export function findCrossings(window: CrossingWindow): Crossing[] {
   const line = window.lineX * window.sketches[0].width;
   const shots = steadyShots(window);
   const passage = findPassage(window, shots, line);
-  if (!passage || isLimb(passage, window) || !wentThrough(passage, line, shots)) return null;
+  if (!passage || isLimb(passage, window) || !wentThrough(passage, line, shots)) return [];
   // The line is fixed to the camera, which may have moved between the crossing and the peak.
   const roughS = (crossingTime(passage, line, window) - window.peakNs) / NS_PER_S;
   const { shiftX } = leastBy(shots, ({ time }) => Math.abs(time - roughS));
   const timestampNs = crossingTime(passage, line - shiftX, window);
-  if (!(timestampNs >= window.fromNs && timestampNs <= window.untilNs)) return null;
+  if (!(timestampNs >= window.fromNs && timestampNs <= window.untilNs)) return [];
 
   const speed = Math.abs(passage.track.speed) / passage.height;
-  if (speed > MAX_SPEED) return null;
+  if (speed > MAX_SPEED) return [];
   const photo = choosePhoto(window, timestampNs, (PHOTO_TOLERANCE / speed) * NS_PER_S);
-  return { timestampNs, atRunningSpeed: speed >= RUNNING_SPEED, photo };
+  return [
+    {
+      timestampNs,
+      speedMps: speed * BODY_HEIGHT_M,
+      direction: passage.track.speed > 0 ? 'right' : 'left',
+      size: passage.height / window.height,
+      estimated: !passage.torso,
+      photo,
+      film: prepareFilm(window, timestampNs),
+    },
+  ];
 }

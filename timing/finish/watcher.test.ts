@@ -1,7 +1,7 @@
 import { NS_PER_MS, NS_PER_S } from '@/constants/time';
 
-import { refineCrossing } from './refine';
-import { findCrossings, findWindows } from './testing/find-crossings';
+import { findCrossings } from './refine';
+import { watchCrossings, findWindows } from './testing/find-crossings';
 import { heldBuffers, heldBytes } from './testing/held-bytes';
 import { createScene, film } from './testing/scene';
 import { createWatcher, flushWatcher, watchFrame } from './watcher';
@@ -36,7 +36,7 @@ function* asFromCamera(frames) {
 }
 
 it('gives the same time from padded, interleaved buffers that die after the call', () => {
-  const times = (frames) => findCrossings(frames).map(({ timestampNs }) => timestampNs);
+  const times = (frames) => watchCrossings(frames).map(({ timestampNs }) => timestampNs);
   const packed = times(film(sprint, 30, 1.8));
   expect(packed).toHaveLength(1);
   expect(times(asFromCamera(film(sprint, 30, 1.8)))).toEqual(packed);
@@ -74,7 +74,7 @@ it('hands on a window that shares no buffer with the watcher, and only once', ()
   const window = flushWatcher(watcher);
   const kept = heldBuffers(watcher);
   expect([...heldBuffers(window)].filter((buffer) => kept.has(buffer))).toEqual([]);
-  expect(refineCrossing(window)).not.toBeNull();
+  expect(findCrossings(window)).toHaveLength(1);
   expect(flushWatcher(watcher)).toBeNull();
 });
 
@@ -94,7 +94,7 @@ it.each([
     )
     .filter(Boolean);
   expect(windows).toHaveLength(1);
-  expect(Math.abs(refineCrossing(windows[0]).timestampNs - torsoNs)).toBeLessThan(5 * NS_PER_MS);
+  expect(Math.abs(findCrossings(windows[0])[0].timestampNs - torsoNs)).toBeLessThan(5 * NS_PER_MS);
 });
 
 it('allocates no more frames once warm, over two minutes with passing runners', () => {

@@ -36,7 +36,7 @@ function timingsOf(attempt: Attempt, crossing: Crossing): Timing[] {
 function findCandidates(attempt: Attempt): Timing[] {
   const candidates: Timing[] = [];
   for (const crossing of attempt.crossings) {
-    const walkingBack = candidates.length > 0 && !crossing.atRunningSpeed;
+    const walkingBack = candidates.length > 0 && crossing.speedMps < 1.9;
     if (!walkingBack) candidates.push(...timingsOf(attempt, crossing));
   }
   const { stoppedNs } = attempt;

@@ -44,7 +44,7 @@ export function findUnconfirmedRepeats(attempt: Attempt, { cue, crossing }: Timi
 export function findUnconfirmedRun(attempt: Attempt): Attempt | null {
   const armedUntilNs = attempt.cues[0]?.atNs ?? Infinity;
   const timings = attempt.crossings
-    .filter((crossing) => crossing.atRunningSpeed && crossing.timestampNs < armedUntilNs)
+    .filter((crossing) => crossing.speedMps >= 1.9 && crossing.timestampNs < armedUntilNs)
     .flatMap((crossing) => timeFromBursts(attempt, crossing));
   if (timings.length === 0) return null;
 

@@ -1,6 +1,6 @@
 import type { FinishLine, Frame } from '@/types/camera';
 
-import { refineCrossing } from '../refine';
+import { findCrossings } from '../refine';
 import { createWatcher, flushWatcher, watchFrame } from '../watcher';
 
 export function findWindows(frames: Iterable<Frame>, line: Partial<FinishLine> = {}) {
@@ -12,7 +12,5 @@ export function findWindows(frames: Iterable<Frame>, line: Partial<FinishLine> =
   return [...windows, flushWatcher(watcher)].filter((window) => window !== null);
 }
 
-export const findCrossings = (frames: Iterable<Frame>, line?: Partial<FinishLine>) =>
-  findWindows(frames, line)
-    .map(refineCrossing)
-    .filter((crossing) => crossing !== null);
+export const watchCrossings = (frames: Iterable<Frame>, line?: Partial<FinishLine>) =>
+  findWindows(frames, line).flatMap(findCrossings);

@@ -26,11 +26,11 @@ export const burst = (startS, endS) => ({
   type: 'burst',
   burst: { startNs: ns(startS), endNs: ns(endS) },
 });
-export const run = (atS, atRunningSpeed = true) => ({
+export const run = (atS, speedMps = 8) => ({
   type: 'crossing',
-  crossing: { timestampNs: ns(atS), atRunningSpeed, photo: {} },
+  crossing: { timestampNs: ns(atS), speedMps, photo: {} },
 });
-export const walk = (atS) => run(atS, false);
+export const walk = (atS) => run(atS, 1.4);
 export const tick = (atS) => ({ type: 'tick', nowNs: ns(atS) });
 export const stop = (atS) => ({ type: 'stop', nowNs: ns(atS) });
 export const moved = (atS) => ({ type: 'camera-moved', atNs: ns(atS) });
