@@ -10,6 +10,7 @@ const INPUT_LATENCY_MS = 15;
 
 const events = createEmitter();
 let recorder = null;
+let endSpeech = null;
 
 /** The true time, which Jest's fake timers move and the wall clock does not. */
 export const trueNs = () => UPTIME_NS + performance.now() * 1e6;
@@ -25,14 +26,20 @@ const defaults = () => ({
   /** What the microphone hears at a true time, from -1 to 1. */
   soundAt: (_ns) => 0,
   played: [],
+  hasVoice: true,
+  /** How long each text takes to say, or null for an engine that never reports the end. */
+  speechMs: 1200,
+  said: [],
 });
 
 export const capture = {
   ...defaults(),
   listenerCount: events.count,
   isRecording: () => recorder !== null,
+  isSpeaking: () => endSpeech !== null,
   reset() {
     stop();
+    endSpeech?.();
     Object.assign(capture, defaults());
   },
   ring() {
@@ -76,6 +83,17 @@ export const captureModule = {
     }
     return soundedAtNs;
   },
+  async say(text) {
+    if (capture.inCall) throw new Error('The speaker is not available.');
+    if (!capture.hasVoice) return;
+    capture.said.push(text);
+    await new Promise((resolve) => {
+      endSpeech = resolve;
+      if (capture.speechMs !== null) setTimeout(resolve, capture.speechMs);
+    });
+    endSpeech = null;
+  },
+  stopSpeaking: async () => endSpeech?.(),
   ...Platform.select({
     ios: { recognisesOnDevice: async (locale) => capture.onDeviceLocales.includes(locale) },
     android: {
