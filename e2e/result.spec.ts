@@ -123,7 +123,7 @@ test('a run whose START was not confirmed is offered, even after disarming', asy
   await page.route('**/recogniser/*worker*', (route) =>
     route.fulfill({
       contentType: 'text/javascript',
-      body: 'onmessage = () => postMessage({ isStart: false });',
+      body: 'onmessage = () => postMessage({ score: 0 });',
     }),
   );
   await openApp(page);

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { nowNs } from '@/services/clock';
 import { openMicrophone, requestMicrophonePermission } from '@/services/microphone/microphone';
-import { checkRecogniser, recogniser } from '@/services/recogniser/recogniser';
+import { checkRecogniser, recognisers } from '@/services/recogniser/recogniser';
 import { createVoiceStart } from '@/timing/voice/voice-start';
 import type { VoiceFault } from '@/types/audio';
 import type { CaptureSource } from '@/types/capture';
@@ -46,11 +46,15 @@ function handleLoss() {
 export function listen(source: CaptureSource) {
   let stopped = false;
   let microphone: { close(): void } | undefined;
-  const voice = createVoiceStart(recogniser, {
-    onWord: (_word, endNs) => handleWord(endNs),
-    onBurst: (burst) => dispatch({ type: 'burst', burst }),
-    onLevel: (level) => useListeningStore.setState({ level }),
-    onError: () => useListeningStore.setState({ fault: 'recogniser-failed' }),
+  const voice = createVoiceStart({
+    recognisers: recognisers,
+    voiceprints: () => [],
+    events: {
+      onWord: (_word, endNs) => handleWord(endNs),
+      onBurst: (burst) => dispatch({ type: 'burst', burst }),
+      onLevel: (level) => useListeningStore.setState({ level }),
+      onError: () => useListeningStore.setState({ fault: 'recogniser-failed' }),
+    },
   });
   const stopHidingTones = hideTonesFrom(voice);
 

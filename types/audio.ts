@@ -5,25 +5,45 @@ export type AudioChunk = {
   samples: Float32Array;
 };
 
+/** Features of one shout, never its sound: at most 4,000 characters, all safe in JSON. */
+export type Voiceprint = string;
+
 /** A stretch of voice-like sound, whatever was said. */
-export type Burst = {
+export type Shout = {
   startNs: number;
-  /** Where the word would have ended, had it been START. */
+  /** Where the word ended, or would have ended had it been START. */
   endNs: number;
+  /** How much it was START, from 0 to 1. It is confirmed from 0.5. */
+  score: number;
+  /** `endNs` may be over 60 ms off. */
+  unclear: boolean;
+  /** How far it stood above the background. */
+  snrDb: number;
+  /** Null unless the bundled model heard it. */
+  voiceprint: Voiceprint | null;
 };
 
-/** Confirms a word. It never supplies a time. */
+export type Recognition = {
+  /** How much the clip was START, from 0 to 1, where 0.5 is just enough to confirm it. */
+  score: number;
+  /** How the word sounded, for comparing it with the runner's own shouts. */
+  features?: Float32Array;
+};
+
+/** Scores a word. It never supplies a time, and the engine decides. */
 export type Recogniser = {
   /** Takes one clip at a time. Rejects only when recognition itself is broken. */
-  isStart(samples: Float32Array): Promise<boolean>;
+  recognise(samples: Float32Array): Promise<Recognition>;
 };
 
+/** Each sound fires either `onWord` or `onBurst`, once. An echo fires neither. */
 export type VoiceEvents = {
-  onWord(word: 'START', endTimestampNs: number): void;
-  /** Fires for START too, before `onWord`. */
-  onBurst(burst: Burst): void;
+  onWord(word: 'START', endTimestampNs: number, shout: Shout): void;
+  /** A voice that was not confirmed as START. */
+  onBurst(shout: Shout): void;
   /** Loudness above the background from 0 to 1, about ten times a second. */
   onLevel(level: number): void;
+  /** Every recogniser failed on one sound. Listening goes on. */
   onError(error: Error): void;
 };
 

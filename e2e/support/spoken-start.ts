@@ -15,10 +15,16 @@ const LABELLED_END = 2;
 /** Where the listener ends the word. Sprints are laid out from there, so their times are exact. */
 async function findWordEndS(quiet: number[], word: number[]) {
   let endS = NaN;
-  const listener = createVoiceStart(
-    { isStart: async () => true },
-    { onWord: (_, endNs) => (endS = endNs / NS_PER_S), onBurst() {}, onLevel() {}, onError() {} },
-  );
+  const listener = createVoiceStart({
+    recognisers: [{ recognise: async () => ({ score: 1 }) }],
+    voiceprints: () => [],
+    events: {
+      onWord: (_, endNs) => (endS = endNs / NS_PER_S),
+      onBurst() {},
+      onLevel() {},
+      onError() {},
+    },
+  });
   listener.arm();
   const timestampNs = (-quiet.length / SAMPLE_RATE) * NS_PER_S;
   listener.hear({ timestampNs, samples: Float32Array.from([...quiet, ...word, ...quiet]) });

@@ -48,11 +48,15 @@ export async function replayFile(file: string, options: ReplayOptions): Promise<
   }
 
   let recogniserError: Error | undefined;
-  const voice = createVoiceStart(createNodeRecogniser(), {
-    onWord: (_word, endNs) => apply({ type: 'word', endNs, nowNs }),
-    onBurst: (burst) => apply({ type: 'burst', burst }),
-    onLevel: () => {},
-    onError: (error) => (recogniserError = error),
+  const voice = createVoiceStart({
+    recognisers: [createNodeRecogniser()],
+    voiceprints: () => [],
+    events: {
+      onWord: (_word, endNs) => apply({ type: 'word', endNs, nowNs }),
+      onBurst: (burst) => apply({ type: 'burst', burst }),
+      onLevel: () => {},
+      onError: (error) => (recogniserError = error),
+    },
   });
   voice.arm();
 

@@ -33,12 +33,13 @@ function weigh(logits: Float32Array) {
 }
 
 /** `logits` has a row for each token of `PROMPT`. */
-export function saysStart(logits: Float32Array): boolean {
+export function scoreStart(logits: Float32Array): number {
   const vocabulary = logits.length / PROMPT.length;
   const unprompted = weigh(logits.subarray(0, vocabulary));
   const prompted = weigh(logits.subarray(-vocabulary));
   const likeness = unprompted.start * prompted.start ** LIKENESS.promptedPower;
   const { promptedWeight, leastLogOdds } = AGAINST_STOP;
   const logOdds = (1 - promptedWeight) * unprompted.logOdds + promptedWeight * prompted.logOdds;
-  return likeness >= LIKENESS.least && logOdds >= leastLogOdds;
+  const margin = Math.min(Math.log(likeness / LIKENESS.least) / 3, logOdds - leastLogOdds);
+  return 1 / (1 + Math.exp(-margin));
 }

@@ -1,3 +1,5 @@
+import * as runtime from 'onnxruntime-web';
+
 import { loadMoonshine } from './moonshine';
 import type { WorkerAnswer } from './moonshine-protocol';
 
@@ -7,11 +9,13 @@ async function fetchFile(name: string): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-const loading = loadMoonshine(fetchFile);
+// More threads would need cross-origin isolation headers from the server.
+runtime.env.wasm.numThreads = 1;
+const loading = loadMoonshine(runtime, fetchFile);
 
 addEventListener('message', async ({ data }: MessageEvent<Float32Array>) => {
   const answer: WorkerAnswer = await loading
-    .then(async (moonshine) => ({ isStart: await moonshine.isStart(data) }))
+    .then((moonshine) => moonshine.recognise(data))
     .catch((error: unknown) => ({ error: String(error) }));
   postMessage(answer);
 });

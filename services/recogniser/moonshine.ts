@@ -1,11 +1,11 @@
-import { env, InferenceSession, Tensor } from 'onnxruntime-web';
+import type * as Onnx from 'onnxruntime-common';
 
 import { SAMPLE_RATE } from '@/constants/audio';
 import type { Recogniser } from '@/types/audio';
 
 import { cancelEcho } from './moonshine-echo';
 import { reduceNoise } from './moonshine-noise';
-import { PROMPT, saysStart } from './moonshine-verdict';
+import { PROMPT, scoreStart } from './moonshine-verdict';
 
 export const MODEL_FILES = ['encoder_model.onnx', 'decoder_model_merged.onnx'] as const;
 
@@ -13,9 +13,15 @@ export const MODEL_FILES = ['encoder_model.onnx', 'decoder_model_merged.onnx'] a
 const PADDING = { before: 0.2 * SAMPLE_RATE, after: 0.3 * SAMPLE_RATE };
 const LAYERS = 6;
 const EMPTY_CACHE_SHAPE = [0, 8, 1, 36];
+const WIDTH = 288;
 
-function emptyCache(): Record<string, Tensor> {
-  const cache: Record<string, Tensor> = {};
+/** onnxruntime-web or onnxruntime-react-native. */
+type Runtime = Pick<typeof Onnx, 'InferenceSession' | 'Tensor'>;
+/** Gives a model file's bytes, or its path where the runtime reads files itself. */
+type ModelSource = (name: (typeof MODEL_FILES)[number]) => Promise<Uint8Array | string>;
+
+function emptyCache({ Tensor }: Runtime): Record<string, Onnx.Tensor> {
+  const cache: Record<string, Onnx.Tensor> = {};
   for (let layer = 0; layer < LAYERS; layer++) {
     for (const part of ['decoder.key', 'decoder.value', 'encoder.key', 'encoder.value']) {
       cache[`past_key_values.${layer}.${part}`] = new Tensor('float32', [], EMPTY_CACHE_SHAPE);
@@ -24,27 +30,36 @@ function emptyCache(): Record<string, Tensor> {
   return cache;
 }
 
-/** Moonshine tiny as a recogniser, for Node and the browser's worker alike. */
-export async function loadMoonshine(
-  readFile: (name: string) => Promise<Uint8Array>,
-): Promise<Recogniser> {
-  // More threads would need cross-origin isolation headers from the server.
-  env.wasm.numThreads = 1;
-  const [encoderFile, decoderFile] = await Promise.all(MODEL_FILES.map(readFile));
-  const encoder = await InferenceSession.create(encoderFile);
-  const decoder = await InferenceSession.create(decoderFile);
+function meanFrame(frames: Float32Array): Float32Array {
+  const mean = new Float32Array(WIDTH);
+  for (let i = 0; i < frames.length; i++) mean[i % WIDTH] += (frames[i] * WIDTH) / frames.length;
+  return mean;
+}
+
+/** Moonshine tiny as a recogniser, for phones, the browser's worker and Node alike. */
+export async function loadMoonshine(runtime: Runtime, locate: ModelSource): Promise<Recogniser> {
+  const { InferenceSession, Tensor } = runtime;
+  // The two branches are separate overloads.
+  const open = (source: Uint8Array | string) =>
+    typeof source === 'string' ? InferenceSession.create(source) : InferenceSession.create(source);
+  const [encoderSource, decoderSource] = await Promise.all(MODEL_FILES.map(locate));
+  const encoder = await open(encoderSource);
+  const decoder = await open(decoderSource);
   return {
-    async isStart(samples) {
+    async recognise(samples) {
       const padded = new Float32Array(PADDING.before + samples.length + PADDING.after);
       padded.set(reduceNoise(cancelEcho(samples)), PADDING.before);
       const encoded = await encoder.run({ input_values: new Tensor(padded, [1, padded.length]) });
       const { logits } = await decoder.run({
-        ...emptyCache(),
+        ...emptyCache(runtime),
         input_ids: new Tensor('int64', PROMPT.map(BigInt), [1, PROMPT.length]),
         encoder_hidden_states: encoded.last_hidden_state,
         use_cache_branch: new Tensor('bool', [false]),
       });
-      return saysStart(logits.data as Float32Array);
+      return {
+        score: scoreStart(logits.data as Float32Array),
+        features: meanFrame(encoded.last_hidden_state.data as Float32Array),
+      };
     },
   };
 }

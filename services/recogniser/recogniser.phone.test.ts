@@ -3,10 +3,11 @@ import { Platform } from 'react-native';
 
 import { capture, outcome, pass, speech, startEachWithAPhone } from '@/testing/phone/phone';
 
-import { checkRecogniser, downloadSpeechModel, recogniser } from './recogniser';
+import { checkRecogniser, downloadSpeechModel, recognisers } from './recogniser';
 
 const CLIP = new Float32Array(8000).fill(0.25);
-const isStart = (clip = CLIP) => outcome(recogniser.isStart(clip));
+const confirms = async (clip) => (await recognisers[0].recognise(clip)).score === 1;
+const isStart = (clip = CLIP) => outcome(confirms(clip));
 const check = () => outcome(checkRecogniser());
 
 startEachWithAPhone();
@@ -48,7 +49,7 @@ it('gives each of several clips its own answer, however late', async () => {
   speech.answerDelayMs = 3000;
   speech.hear = (samples) => [samples.includes(8191) ? 'start' : 'stop'];
   const other = CLIP.map(() => 0.5);
-  const answers = Promise.all([other, CLIP, other].map(recogniser.isStart));
+  const answers = Promise.all([other, CLIP, other].map(confirms));
   expect(await outcome(answers)).toEqual([false, true, false]);
 });
 

@@ -66,9 +66,9 @@ async function confirm(samples: Float32Array): Promise<boolean> {
   throw new Error(`The speech recogniser failed: ${failure ?? 'no-on-device-recogniser'}.`);
 }
 
-export const recogniser: Recogniser = {
-  isStart: (samples) => turns.add(() => confirm(samples)),
-};
+export const recognisers: Recogniser[] = [
+  { recognise: async (samples) => ({ score: Number(await turns.add(() => confirm(samples))) }) },
+];
 
 export async function checkRecogniser(): Promise<VoiceFault | null> {
   try {

@@ -18,7 +18,7 @@ class FakeWorker {
 
 async function loaded() {
   const check = adapter.checkRecogniser();
-  await workers.at(-1).answer({ isStart: false });
+  await workers.at(-1).answer({ score: 0 });
   expect(await check).toBeNull();
   return workers.at(-1);
 }
@@ -32,12 +32,14 @@ beforeEach(() => {
 
 it('sends one lasting worker one clip at a time', async () => {
   const worker = await loaded();
-  const answers = [1, 2].map((length) => adapter.recogniser.isStart(new Float32Array(length)));
+  const answers = [1, 2].map((length) =>
+    adapter.recognisers[0].recognise(new Float32Array(length)),
+  );
   await jest.advanceTimersByTimeAsync(0);
   expect(worker.clips.at(-1)).toHaveLength(1);
-  await worker.answer({ isStart: true });
-  await worker.answer({ isStart: false });
-  expect(await Promise.all(answers)).toEqual([true, false]);
+  await worker.answer({ score: 1 });
+  await worker.answer({ score: 0 });
+  expect(await Promise.all(answers)).toEqual([{ score: 1 }, { score: 0 }]);
   expect(workers).toHaveLength(1);
 });
 
@@ -46,14 +48,16 @@ it('reports a model that cannot load, and tries again when asked', async () => {
   await workers[0].answer({ error: 'HTTP 404' });
   expect(await check).toBe('recogniser-failed');
   const download = adapter.downloadSpeechModel();
-  await workers[1].answer({ isStart: false });
+  await workers[1].answer({ score: 0 });
   await download;
   expect(await adapter.checkRecogniser()).toBeNull();
 });
 
 it('replaces a worker that never answers', async () => {
   const stuck = await loaded();
-  const outcome = adapter.recogniser.isStart(new Float32Array(1)).catch((error) => error.message);
+  const outcome = adapter.recognisers[0]
+    .recognise(new Float32Array(1))
+    .catch((error) => error.message);
   await jest.advanceTimersByTimeAsync(10_000);
   expect(await outcome).toMatch('did not answer in time');
   expect(stuck.terminate).toHaveBeenCalled();

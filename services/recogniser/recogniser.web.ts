@@ -1,7 +1,7 @@
 import PQueue from 'p-queue';
 
 import { SAMPLE_RATE } from '@/constants/audio';
-import type { Recogniser, VoiceFault } from '@/types/audio';
+import type { Recogniser, Recognition, VoiceFault } from '@/types/audio';
 
 import { WORKER_FILE, WORKER_FOLDER, type WorkerAnswer } from './moonshine-protocol';
 
@@ -14,7 +14,7 @@ const turns = new PQueue({ concurrency: 1 });
 let loading: Promise<Worker> | null = null;
 
 /** A worker that fails is ended, so that a late answer cannot be taken for the next clip's. */
-function ask(worker: Worker, samples: Float32Array, timeoutMs: number): Promise<boolean> {
+function ask(worker: Worker, samples: Float32Array, timeoutMs: number): Promise<Recognition> {
   return new Promise((resolve, reject) => {
     const fail = (reason: string) => {
       clearTimeout(timer);
@@ -27,7 +27,7 @@ function ask(worker: Worker, samples: Float32Array, timeoutMs: number): Promise<
     worker.onmessage = ({ data }: MessageEvent<WorkerAnswer>) => {
       if ('error' in data) return fail(data.error);
       clearTimeout(timer);
-      resolve(data.isStart);
+      resolve(data);
     };
     worker.postMessage(samples);
   });
@@ -44,9 +44,12 @@ function loadWorker(): Promise<Worker> {
   return (loading ??= startWorker());
 }
 
-export const recogniser: Recogniser = {
-  isStart: (samples) => turns.add(async () => ask(await loadWorker(), samples, ANSWER_TIMEOUT_MS)),
+const moonshine: Recogniser = {
+  recognise: (samples) =>
+    turns.add(async () => ask(await loadWorker(), samples, ANSWER_TIMEOUT_MS)),
 };
+
+export const recognisers = [moonshine];
 
 export function checkRecogniser(): Promise<VoiceFault | null> {
   return loadWorker().then(

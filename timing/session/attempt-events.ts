@@ -1,5 +1,5 @@
 import { NS_PER_S } from '@/constants/time';
-import type { Burst } from '@/types/audio';
+import type { Shout } from '@/types/audio';
 import type { Crossing } from '@/types/camera';
 
 import { isListening, type Attempt, type Pairing, type RunSetup } from './attempt';
@@ -18,7 +18,7 @@ export type AttemptEvent =
   | { type: 'countdown'; endsNs: number | null }
   | { type: 'word'; endNs: number; nowNs: number }
   | { type: 'go-tone'; soundedNs: number }
-  | { type: 'burst'; burst: Burst }
+  | { type: 'burst'; burst: Shout }
   | { type: 'crossing'; crossing: Crossing }
   | { type: 'camera-moved'; atNs: number }
   | { type: 'tick'; nowNs: number }

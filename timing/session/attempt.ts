@@ -1,4 +1,4 @@
-import type { Burst } from '@/types/audio';
+import type { Shout } from '@/types/audio';
 import type { Crossing } from '@/types/camera';
 
 import type { Course, StartCue } from './start-cue';
@@ -16,7 +16,7 @@ export type Attempt = {
   armedEpochMs: number;
   countdownEndsNs: number | null;
   cues: StartCue[];
-  bursts: Burst[];
+  bursts: Shout[];
   crossings: Crossing[];
   movedNs: number | null;
   /** When Stop or the timeout came. */

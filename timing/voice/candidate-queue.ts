@@ -4,11 +4,14 @@ import type { Candidate } from './listener';
 const MAX_WAITING = 3;
 
 function leastPromisingFirst(a: Candidate, b: Candidate): number {
-  return Number(a.isVoice) - Number(b.isVoice) || a.prominence - b.prominence;
+  return Number(a.isVoice) - Number(b.isVoice) || a.sound.snrDb - b.sound.snrDb;
 }
 
 /** Hands candidates to `check` one at a time, oldest first. */
-export function createCandidateQueue(check: (candidate: Candidate) => Promise<void>) {
+export function createCandidateQueue(
+  check: (candidate: Candidate) => Promise<void>,
+  onDropped: (candidate: Candidate) => void,
+) {
   let waiting: Candidate[] = [];
   let working: Promise<void> | null = null;
 
@@ -26,6 +29,7 @@ export function createCandidateQueue(check: (candidate: Candidate) => Promise<vo
       if (waiting.length > MAX_WAITING) {
         const [dropped] = [...waiting].sort(leastPromisingFirst);
         waiting = waiting.filter((other) => other !== dropped);
+        onDropped(dropped);
       }
       working ??= work();
     },

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from '@/constants/audio';
 import { NS_PER_MS, NS_PER_S } from '@/constants/time';
-import type { AudioChunk, Burst } from '@/types/audio';
+import type { AudioChunk, Shout } from '@/types/audio';
 import { clamp } from '@/utils/statistics';
 
 import { cutClip, TRAIL_STEPS } from './clip';
@@ -11,7 +11,11 @@ import { fromDb, SAMPLES_PER_STEP, steps, toDb } from './steps';
 import { type Vowel, VowelFinder } from './vowel-finder';
 
 /** A sound that may have been START. */
-export type Candidate = { burst: Burst; isVoice: boolean; prominence: number; clip: Float32Array };
+export type Candidate = {
+  sound: Omit<Shout, 'score' | 'voiceprint'>;
+  isVoice: boolean;
+  clip: Float32Array;
+};
 
 type ListenerEvents = { onCandidate(candidate: Candidate): void; onLevel(level: number): void };
 
@@ -92,9 +96,13 @@ export class Listener {
     if (likeness === 'noise') return;
     if (likeness === 'voice') this.lastVoice = { peak: vowel.peak, endNs };
     this.events.onCandidate({
-      burst: { startNs: track.timeNs(vowel.rise), endNs },
+      sound: {
+        startNs: track.timeNs(vowel.rise),
+        endNs,
+        unclear: false,
+        snrDb: toDb(vowel.prominence),
+      },
       isVoice: likeness === 'voice',
-      prominence: vowel.prominence,
       clip: cutClip(track, vowel, this.previous),
     });
   }

@@ -6,17 +6,21 @@ import { createVoiceStart } from '@/timing/voice/voice-start';
 export function armed(isStart = async (_clip) => true, handlers = {}) {
   const heard = { words: [], bursts: [], levels: [], errors: [], clips: [] };
   const recogniser = {
-    isStart(clip) {
+    async recognise(clip) {
       heard.clips.push(clip);
-      return isStart(clip);
+      return { score: Number(await isStart(clip)) };
     },
   };
-  const voice = createVoiceStart(recogniser, {
-    onWord: (_, endNs) => heard.words.push(endNs / NS_PER_S),
-    onBurst: ({ endNs }) => heard.bursts.push(endNs / NS_PER_S),
-    onLevel: (level) => heard.levels.push(level),
-    onError: (error) => heard.errors.push(error),
-    ...handlers,
+  const voice = createVoiceStart({
+    recognisers: [recogniser],
+    voiceprints: () => [],
+    events: {
+      onWord: (_, endNs) => heard.words.push(endNs / NS_PER_S),
+      onBurst: ({ endNs }) => heard.bursts.push(endNs / NS_PER_S),
+      onLevel: (level) => heard.levels.push(level),
+      onError: (error) => heard.errors.push(error),
+      ...handlers,
+    },
   });
   voice.arm();
   return { voice, heard };
