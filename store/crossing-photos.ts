@@ -11,7 +11,7 @@ export function photoOf(crossing: Crossing) {
   const uri =
     uris.get(crossing) ??
     new Promise((resolve) => setTimeout(resolve, DRAW_FIRST_MS))
-      .then(() => encodePhoto(crossing.photo))
+      .then(() => encodePhoto(crossing.photo, 80_000))
       .catch(() => null);
   uris.set(crossing, uri);
   return uri;

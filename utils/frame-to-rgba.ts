@@ -1,24 +1,36 @@
 import type { Frame } from '@/types/camera';
 
-/** Converts with the BT.709 matrix, which cameras use at HD sizes. */
-export function frameToRgba({ width, height, fullRange, luma, cb, cr }: Frame) {
+/** Writes row `y` from index `out` on, with the BT.709 matrix, which cameras use at HD sizes. */
+export function rowToRgba(frame: Frame, y: number, rgba: Uint8ClampedArray, out: number) {
+  const { width, fullRange, luma, cb, cr } = frame;
   const black = fullRange ? 0 : 16;
   const lumaGain = fullRange ? 1 : 255 / 219;
   const chromaGain = fullRange ? 1 : 255 / 224;
-  const rgba = new Uint8ClampedArray(width * height * 4).fill(255);
-  let out = 0;
-  for (let y = 0; y < height; y++) {
-    const lumaRow = y * luma.bytesPerRow;
-    const cbRow = (y >> 1) * cb.bytesPerRow;
-    const crRow = (y >> 1) * cr.bytesPerRow;
-    for (let x = 0; x < width; x++, out += 4) {
-      const light = (luma.data[lumaRow + x * luma.bytesPerSample] - black) * lumaGain;
-      const blue = (cb.data[cbRow + (x >> 1) * cb.bytesPerSample] - 128) * chromaGain;
-      const red = (cr.data[crRow + (x >> 1) * cr.bytesPerSample] - 128) * chromaGain;
-      rgba[out] = light + 1.5748 * red;
-      rgba[out + 1] = light - 0.1873 * blue - 0.4681 * red;
-      rgba[out + 2] = light + 1.8556 * blue;
+  const { data: lumaData, bytesPerSample: lumaStep } = luma;
+  let lumaAt = y * luma.bytesPerRow;
+  let cbAt = (y >> 1) * cb.bytesPerRow;
+  let crAt = (y >> 1) * cr.bytesPerRow;
+  let [toRed, toGreen, toBlue] = [0, 0, 0];
+  rgba.fill(255, out, out + width * 4);
+  for (let x = 0; x < width; x++, out += 4, lumaAt += lumaStep) {
+    if ((x & 1) === 0) {
+      const blue = (cb.data[cbAt] - 128) * chromaGain;
+      const red = (cr.data[crAt] - 128) * chromaGain;
+      toRed = 1.5748 * red;
+      toGreen = -0.1873 * blue - 0.4681 * red;
+      toBlue = 1.8556 * blue;
+      cbAt += cb.bytesPerSample;
+      crAt += cr.bytesPerSample;
     }
+    const light = (lumaData[lumaAt] - black) * lumaGain;
+    rgba[out] = light + toRed;
+    rgba[out + 1] = light + toGreen;
+    rgba[out + 2] = light + toBlue;
   }
+}
+
+export function frameToRgba(frame: Frame) {
+  const rgba = new Uint8ClampedArray(frame.width * frame.height * 4);
+  for (let y = 0; y < frame.height; y++) rowToRgba(frame, y, rgba, y * frame.width * 4);
   return rgba;
 }

@@ -1,0 +1,96 @@
+import { Image } from 'expo-image';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { useSize } from '@/hooks/use-size';
+import { filmCell, filmGrid } from '@/utils/film-grid';
+import { drawnSize, type Size } from '@/utils/line-geometry';
+
+import type { Film } from './film';
+
+const BUTTON_ZOOM = 2.5;
+const MAX_ZOOM = 5;
+
+function FilmFrame({ film, index, size }: { film: Film; index: number; size: Size }) {
+  const { columns, rows } = filmGrid(film.timesMs.length);
+  const { column, row } = filmCell(index, film.timesMs.length);
+  return (
+    <Image
+      testID="film"
+      source={film.uri}
+      accessibilityLabel={`Frame ${index + 1} of ${film.timesMs.length}`}
+      contentFit="fill"
+      cachePolicy="none"
+      allowDownscaling={false}
+      style={{
+        position: 'absolute',
+        width: columns * size.width,
+        height: rows * size.height,
+        transform: [{ translateX: -column * size.width }, { translateY: -row * size.height }],
+      }}
+    />
+  );
+}
+
+type ZoomableFrameProps = {
+  photoUri: string;
+  lineX: number;
+  film: Film | null;
+  index: number;
+  /** The photo is sharper than the film, so it covers the film at its own frame. */
+  showsPhoto: boolean;
+};
+
+export function ZoomableFrame({ photoUri, lineX, film, index, showsPhoto }: ZoomableFrameProps) {
+  const [view, measure] = useSize();
+  const [photo, setPhoto] = useState<Size>({ width: 9, height: 16 });
+  const [zoomed, setZoomed] = useState(false);
+  const zoom = useRef<ResumableZoomRefType>(null);
+  const size = view && drawnSize(photo, view, 'contain');
+
+  function toggleZoom({ width, height }: Size) {
+    zoom.current?.zoom(zoomed ? 1 : BUTTON_ZOOM, { x: lineX * width, y: height * 0.6 });
+    setZoomed(!zoomed);
+  }
+
+  return (
+    <View onLayout={measure} className="min-h-[160px] flex-1 overflow-hidden">
+      {size && (
+        <>
+          <ResumableZoom
+            ref={zoom}
+            extendGestures
+            maxScale={MAX_ZOOM}
+            onGestureEnd={() => setZoomed((zoom.current?.getState().scale ?? 1) > 1.05)}
+          >
+            <View className="overflow-hidden rounded-card bg-surface" style={size}>
+              {film && <FilmFrame film={film} index={index} size={size} />}
+              <Image
+                aria-hidden={!showsPhoto}
+                source={photoUri}
+                accessibilityLabel="Photo finish, full screen"
+                contentFit="fill"
+                cachePolicy="none"
+                allowDownscaling={false}
+                onLoad={({ source }) => setPhoto(source)}
+                style={[StyleSheet.absoluteFill, { opacity: showsPhoto ? 1 : 0 }]}
+              />
+              <View
+                className="absolute inset-y-0 w-[1.5px] bg-danger"
+                style={{ left: lineX * size.width - 0.75 }}
+              />
+            </View>
+          </ResumableZoom>
+          <IconButton
+            icon={zoomed ? 'contract' : 'expand'}
+            label={zoomed ? 'Zoom out' : 'Zoom in'}
+            onPress={() => toggleZoom(size)}
+            className="absolute bottom-2 right-4 bg-raised"
+          />
+        </>
+      )}
+    </View>
+  );
+}
