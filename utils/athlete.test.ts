@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { athleteKey, athleteLabel, cleanAthlete, recentAthletes } from './athlete';
+import { athleteKey, athleteLabel, cleanAthlete, recentAthletes, squadOf } from './athlete';
 
 test.each([
   ['Sam', 'sam '],
@@ -41,4 +41,14 @@ test('cleaning a clean name changes nothing', () => {
 test('recent athletes are listed once each, latest first, without the owner', () => {
   const runs = ['sam', null, 'Zoë', 'SAM'].map((athlete) => ({ athlete }));
   expect(recentAthletes(runs)).toEqual(['sam', 'Zoë']);
+});
+
+test('a squad keeps its running order through every rep of a session', () => {
+  const squad = ['Tom', 'Ana', 'Zoë', 'Ben', 'Kim', 'Sam', 'Lea', 'Max', 'Ivy', 'Joe'];
+  const runs = squad.map((athlete) => ({ athlete })).reverse();
+  for (const athlete of [...squad, null, 'Ben', 'Ana']) {
+    runs.unshift({ athlete });
+    expect(squadOf(runs)).toEqual(squad);
+  }
+  expect(squadOf([{ athlete: 'Abe' }, ...runs])).toEqual([...squad, 'Abe']);
 });

@@ -3,6 +3,7 @@ import type { Sprint } from '@/types/sprint';
 import { limitAthlete } from './text-limits';
 
 const OWNER = 'Me';
+const MAX_SQUAD = 24;
 
 const tidy = (name: string) =>
   name
@@ -33,8 +34,10 @@ export function cleanAthlete(typed: string) {
   return athleteKey(name) === athleteKey(null) ? null : name;
 }
 
+type Named = Pick<Sprint, 'athlete'>;
+
 /** Each named athlete once, in the latest spelling. Give the runs newest first. */
-export function recentAthletes(sprints: readonly Pick<Sprint, 'athlete'>[]) {
+export function recentAthletes(sprints: readonly Named[]) {
   const names = new Map<string, string>();
   for (const { athlete } of sprints) {
     if (athlete !== null && !names.has(athleteKey(athlete))) {
@@ -42,4 +45,13 @@ export function recentAthletes(sprints: readonly Pick<Sprint, 'athlete'>[]) {
     }
   }
   return [...names.values()];
+}
+
+/** The latest athletes in the order of their first runs, which timing them again cannot change. */
+export function squadOf(sprints: readonly Named[]) {
+  const firstRuns = new Map(sprints.map(({ athlete }, age) => [athleteKey(athlete), age]));
+  const seniority = (name: string) => firstRuns.get(athleteKey(name)) ?? 0;
+  return recentAthletes(sprints)
+    .slice(0, MAX_SQUAD)
+    .sort((a, b) => seniority(b) - seniority(a));
 }

@@ -5,7 +5,8 @@ import { makeRun } from '@/services/storage/testing/runs';
 
 import { csvFileName, sprintsToCsv } from './csv';
 
-const readBack = (runs) => Papa.parse(sprintsToCsv(runs), { header: true, newline: '\r\n' }).data;
+const readBack = (runs, history) =>
+  Papa.parse(sprintsToCsv(runs, history), { header: true, newline: '\r\n' }).data;
 const local = (...parts) => new Date(...parts).toISOString();
 
 test('the file is marked as UTF-8 and lists the runs oldest first, in local time', () => {
@@ -14,7 +15,6 @@ test('the file is marked as UTF-8 and lists the runs oldest first, in local time
     makeRun({
       startedAt: local(2026, 4, 1, 23, 59, 7),
       timeMs: 12_405,
-      isPbAtSave: true,
       note: 'Wet, "slow"',
     }),
   ];
@@ -35,7 +35,7 @@ test.each(['=1+1', '+1.2 wind', '-0.4', '@sam', '=SUM(A1)\nsecond line'])(
 );
 
 test('commas, quotes, line breaks and emoji come back as they went in', () => {
-  const unit = fc.constantFrom(',', ';', '"', '\n', '\r\n', ' ', '=', 'é', '🏃');
+  const unit = fc.constantFrom(',', ';', '"', '\n', '\r\n', ' ', 'x=', 'é', '🏃');
   fc.assert(
     fc.property(fc.string({ unit }), (tail) => {
       const text = `a${tail}`;
@@ -46,6 +46,39 @@ test('commas, quotes, line breaks and emoji come back as they went in', () => {
     }),
     { seed: 1 },
   );
+});
+
+test('a semicolon is quoted, and no formula follows it', () => {
+  expect(sprintsToCsv([makeRun({ note: 'tired;=1+1;x' })])).toMatch(/,"tired;'=1\+1;x"$/);
+});
+
+test('no cell is a formula where semicolons or tabs split the file', () => {
+  const unit = fc.constantFrom(';', '\t', '"', '\n', '\r', '=', '+', '-', '@', 'a');
+  fc.assert(
+    fc.property(fc.string({ unit }), (text) => {
+      const cells = sprintsToCsv([makeRun({ athlete: text, note: text })]).split(/[;\t\r\n]/);
+      expect(cells.filter((cell) => /^"*[=+\-@]/.test(cell))).toEqual([]);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('the note says that a run is not counted', () => {
+  const runs = [null, 'Jogger'].map((note) => makeRun({ countsForRecords: false, note }));
+  expect(readBack(runs)).toMatchObject([
+    { pb: 'false', note: 'Not counted.' },
+    { pb: 'false', note: 'Not counted. Jogger' },
+  ]);
+});
+
+test('pb is worked out from the runs that remain, also for a part of them', () => {
+  const [first, falsePb, best, slower] = [12_600, 9900, 12_400, 12_500].map((timeMs) =>
+    makeRun({ timeMs, isPbAtSave: timeMs === 12_600 || timeMs === 9900 }),
+  );
+  const pbs = (...lists) => readBack(...lists).map(({ pb }) => pb);
+  expect(pbs([first, falsePb, best, slower])).toEqual(['true', 'true', 'false', 'false']);
+  expect(pbs([first, best, slower])).toEqual(['true', 'true', 'false']);
+  expect(pbs([slower], [first, best, slower])).toEqual(['false']);
 });
 
 test('the file is named for the local day', () => {

@@ -5,7 +5,7 @@ import type { Sprint } from '@/types/sprint';
 
 import { athleteLabel } from './athlete';
 import { formatSeconds } from './format-time';
-import { newestFirst } from './records';
+import { oldestFirst, recordBreakingIds } from './records';
 
 const COLUMNS = ['date', 'distance_m', 'time_s', 'athlete', 'finish_method', 'pb', 'note'];
 
@@ -15,20 +15,37 @@ const BYTE_ORDER_MARK = '\uFEFF';
 /** The library's own pattern lets through a formula that has a line break in it. */
 const FORMULA = /^[=+\-@\t\r]/;
 
-/** Oldest first, dated in local time in the form that spreadsheets read as a date. */
-export function sprintsToCsv(sprints: readonly Sprint[]) {
-  const data = [...sprints]
-    .sort((a, b) => newestFirst(b, a))
+/** A spreadsheet that splits on semicolons or tabs ignores our quotes, and starts a cell here. */
+const INNER_FORMULA = /[;\t\r\n](?="*[=+\-@])/g;
+
+const asText = (text: string) => text.replace(INNER_FORMULA, "$&'");
+
+const hasOtherSeparator = (cell: unknown) => /[;\t]/.test(String(cell));
+
+function noteOf(run: Sprint) {
+  const keptOut = run.finishMethod === 'auto' && !run.countsForRecords;
+  return [keptOut && 'Not counted.', run.note].filter(Boolean).join(' ');
+}
+
+/**
+ * Oldest first, dated in local time in the form that spreadsheets read as a date.
+ * `pb` is judged against `history`, of which the runs may be a part.
+ */
+export function sprintsToCsv(runs: readonly Sprint[], history = runs) {
+  const records = recordBreakingIds(history);
+  const data = [...runs]
+    .sort(oldestFirst)
     .map((run) => [
       format(run.startedAt, 'yyyy-MM-dd HH:mm:ss'),
       run.distance,
       formatSeconds(run.timeMs),
-      athleteLabel(run.athlete),
+      asText(athleteLabel(run.athlete)),
       run.finishMethod,
-      run.isPbAtSave,
-      run.note,
+      records.has(run.id),
+      asText(noteOf(run)),
     ]);
-  return BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data }, { escapeFormulae: FORMULA });
+  const options = { escapeFormulae: FORMULA, quotes: hasOtherSeparator };
+  return BYTE_ORDER_MARK + Papa.unparse({ fields: COLUMNS, data }, options);
 }
 
-export const csvFileName = (today: Date) => `sprints-${format(today, 'yyyy-MM-dd')}.csv`;
+export const csvFileName = (day: Date) => `sprints-${format(day, 'yyyy-MM-dd')}.csv`;

@@ -44,10 +44,13 @@ test('a PB belongs to one athlete at one distance', () => {
   expect(personalBest(runs, 200, 'Sam')).toBeNull();
 });
 
-test('the average takes the five latest runs and is rounded only once', () => {
-  const average = recentAverage(runsIn(20_000, 12_404, 12_404, 12_405, 12_405, 12_405));
+test.each([
+  [[20_000, 12_404, 12_404, 12_405, 12_405, 12_405], '12.41'],
+  [[25_004, 25_004, 25_004, 25_014, 25_014], '25.00'],
+])('the average of the latest five of %j agrees with their rows: %s', (times, shown) => {
+  const average = recentAverage(runsIn(...times));
   expect(average.count).toBe(5);
-  expect(formatSeconds(average.timeMs)).toBe('12.40');
+  expect(formatSeconds(average.timeMs)).toBe(shown);
 });
 
 test('the star is on the last run that was announced as a PB', () => {

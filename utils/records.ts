@@ -19,6 +19,8 @@ export function newestFirst(a: Run, b: Run) {
   return a.startedAt < b.startedAt ? 1 : -1;
 }
 
+export const oldestFirst = (a: Run, b: Run) => newestFirst(b, a);
+
 /** Times are compared as they are shown, and a tie stays with whoever ran it first. */
 function beats(run: Run, best: Run | null | undefined) {
   if (!best) return true;
@@ -40,14 +42,27 @@ export function personalBest(
     .reduce<Sprint | null>((best, run) => (beats(run, best) ? run : best), null);
 }
 
+const eventOf = (run: Run) => `${run.distance} ${athleteKey(run.athlete)}`;
+
 /** The current PB of every athlete at every distance, in one pass. */
 export function personalBestIds(sprints: readonly Sprint[]) {
   const bests = new Map<string, Sprint>();
   for (const run of sprints.filter(isCounted)) {
-    const event = `${run.distance} ${athleteKey(run.athlete)}`;
-    if (beats(run, bests.get(event))) bests.set(event, run);
+    if (beats(run, bests.get(eventOf(run)))) bests.set(eventOf(run), run);
   }
   return new Set([...bests.values()].map((run) => run.id));
+}
+
+/** Every run that beat all before it, judged by the runs as they stand now. */
+export function recordBreakingIds(sprints: readonly Sprint[]) {
+  const bests = new Map<string, Sprint>();
+  const ids = new Set<string>();
+  for (const run of sprints.filter(isCounted).sort(oldestFirst)) {
+    if (!beats(run, bests.get(eventOf(run)))) continue;
+    bests.set(eventOf(run), run);
+    ids.add(run.id);
+  }
+  return ids;
 }
 
 /** How a draft or a saved run compares with the others. It is never compared with itself. */
@@ -64,7 +79,7 @@ export function standing(run: Run, otherRuns: readonly Sprint[]): Standing {
 export function recentAverage(runs: readonly Sprint[]) {
   const latest = runs.filter(isCounted).sort(newestFirst).slice(0, AVERAGED_RUNS);
   if (latest.length === 0) return null;
-  const totalMs = latest.reduce((sum, run) => sum + run.timeMs, 0);
-  // Rounding here as well as for display would turn 12404.6 into 12.41.
-  return { timeMs: Math.floor(totalMs / latest.length), count: latest.length };
+  // Of the times as they are shown, so that it agrees with the rows.
+  const hundredths = latest.reduce((sum, run) => sum + toHundredths(run.timeMs), 0);
+  return { timeMs: Math.round(hundredths / latest.length) * 10, count: latest.length };
 }

@@ -1,9 +1,11 @@
+import { startOfDay } from 'date-fns/startOfDay';
+
 import type { Sprint } from '@/types/sprint';
 
 import { toHundredths } from './format-time';
-import { isCounted, newestFirst } from './records';
+import { isCounted, oldestFirst } from './records';
 
-/** More dots than this would run into each other on a phone. */
+/** More points than this would run into each other on a phone. */
 export const MAX_TREND_POINTS = 40;
 const MAX_SECTIONS = 4;
 /** In steps. The chart cuts a dot in half on its lowest rule, so the fastest stays above it. */
@@ -13,18 +15,21 @@ const STEPS_MS = [50, 100, 200, 500, 1000, 2000, 5000, 10_000, 20_000, 50_000];
 /** `x` runs from 0 at the first run's date to 1 at the last's. */
 export type TrendPoint = { run: Sprint; x: number };
 
-/** The fastest run of each equal period. */
-function thin(points: TrendPoint[]) {
+/** The fastest point of each group, oldest first. A tie stays with the earlier run, as a PB does. */
+function fastestBy(points: TrendPoint[], groupOf: (point: TrendPoint) => number) {
   const fastest = new Map<number, TrendPoint>();
   for (const point of points) {
-    const period = Math.round(point.x * (MAX_TREND_POINTS - 1));
-    const best = fastest.get(period);
+    const group = groupOf(point);
+    const best = fastest.get(group);
     if (!best || toHundredths(point.run.timeMs) < toHundredths(best.run.timeMs)) {
-      fastest.set(period, point);
+      fastest.set(group, point);
     }
   }
   return [...fastest.values()];
 }
+
+const dayOf = ({ run }: TrendPoint) => startOfDay(run.startedAt).getTime();
+const periodOf = ({ x }: TrendPoint) => Math.round(x * (MAX_TREND_POINTS - 1));
 
 /** Round times, lowest first, that enclose all the given ones. */
 function ticksAround(timesMs: number[]) {
@@ -38,7 +43,7 @@ function ticksAround(timesMs: number[]) {
 
 /** The counted runs of one athlete at one distance, laid out against date. Null without any. */
 export function trendOf(runs: readonly Sprint[]) {
-  const counted = runs.filter(isCounted).sort(newestFirst).reverse();
+  const counted = runs.filter(isCounted).sort(oldestFirst);
   if (counted.length === 0) return null;
   const from = Date.parse(counted[0].startedAt);
   const to = Date.parse(counted[counted.length - 1].startedAt);
@@ -46,9 +51,22 @@ export function trendOf(runs: readonly Sprint[]) {
     run,
     x: to === from ? 0.5 : (Date.parse(run.startedAt) - from) / (to - from),
   }));
-  const thinned = all.length > MAX_TREND_POINTS;
-  const points = thinned ? thin(all) : all;
-  return { from, to, points, thinned, ticksMs: ticksAround(points.map(({ run }) => run.timeMs)) };
+  // Reps slow down within a session, so a line through them all would hide the change between days.
+  const dayBests = fastestBy(all, dayOf);
+  const thinned = dayBests.length > MAX_TREND_POINTS;
+  const line = thinned ? fastestBy(dayBests, periodOf) : dayBests;
+  const joined = new Set(line);
+  const [latest, before] = dayBests.slice(-2).reverse();
+  return {
+    from,
+    to,
+    line,
+    dots: all.filter((point) => !joined.has(point)),
+    thinned,
+    ticksMs: ticksAround(counted.map((run) => run.timeMs)),
+    /** The best runs of the last two training days. */
+    change: before ? { latest: latest.run, before: before.run } : null,
+  };
 }
 
 export type Trend = NonNullable<ReturnType<typeof trendOf>>;

@@ -15,10 +15,10 @@ import { personalBest, runsOf } from '@/utils/records';
 
 export function ProgressScreen() {
   const sprints = useListedSprints();
-  const { distance, athlete, names, choose } = useProgressFilter(sprints);
+  const { distance, athlete, names, choose, hold } = useProgressFilter(sprints);
   const runs = runsOf(sprints, distance, athlete);
   const best = personalBest(runs, distance, athlete);
-  const exportRuns = useExport(runs);
+  const exportRuns = useExport();
 
   return (
     <Screen
@@ -28,7 +28,7 @@ export function ProgressScreen() {
         <IconButton
           icon="share-outline"
           label="Export CSV"
-          onPress={exportRuns}
+          onPress={() => exportRuns(runs)}
           className="-mr-2"
         />
       }
@@ -56,7 +56,12 @@ export function ProgressScreen() {
           />
         }
         renderItem={({ item: run }) => (
-          <RunRow run={run} isBest={run.id === best?.id} title={formatShortDate(run.startedAt)} />
+          <RunRow
+            run={run}
+            isBest={run.id === best?.id}
+            title={formatShortDate(run.startedAt)}
+            onOpen={hold}
+          />
         )}
       />
     </Screen>

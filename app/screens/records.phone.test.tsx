@@ -21,10 +21,13 @@ jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] }
 
 const Stack = createNativeStackNavigator();
 
-async function open(component) {
+const onDay = (day, fields = {}) =>
+  makeRun({ startedAt: new Date(2026, 4, day, 18, 5).toISOString(), ...fields });
+const twoRuns = () => [makeRun({ timeMs: 12_630 }), makeRun({ timeMs: 12_400 })];
+
+async function open(component, runs = twoRuns()) {
   await deleteAllData();
-  await saveSprint(makeRun({ timeMs: 12_630 }), null);
-  await saveSprint(makeRun({ timeMs: 12_400 }), null);
+  for (const run of runs) await saveSprint(run, null);
   render(
     <NavigationContainer>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -47,8 +50,9 @@ test('a run is opened from History, given a note and deleted', async () => {
 });
 
 test('Progress draws its chart, and a double tap on Export opens one share sheet', async () => {
-  await open(ProgressScreen);
-  const dateAxis = await screen.findByText(/May.*, \d\d:\d\d$/);
+  await open(ProgressScreen, [onDay(1, { timeMs: 12_630 }), onDay(8)]);
+  const dateAxis = (await screen.findAllByText(/^1 May/))[0];
+  expect(screen.getByLabelText(/^Since 1 May.*: -0.23 s, faster/)).toBeOnTheScreen();
   fireEvent(dateAxis, 'layout', { nativeEvent: { layout: { width: 280 } } });
   const paths = screen.UNSAFE_getAllByType(Path).map((path) => path.props.d);
   expect(paths).toContainEqual(expect.stringMatching(/^M ?5 [\d.]+ L ?275 /));
@@ -60,4 +64,24 @@ test('Progress draws its chart, and a double tap on Export opens one share sheet
   });
   expect(shareAsync).toHaveBeenCalledTimes(1);
   expect(await new File(shareAsync.mock.calls[0][0]).text()).toMatch(/12\.63.*\r\n.*12\.40/);
+});
+
+test('deleting the latest run from Progress keeps its athlete and distance on screen', async () => {
+  await open(ProgressScreen, [makeRun(), makeRun({ athlete: 'Sam', distance: 60, timeMs: 8000 })]);
+  fireEvent.press(await screen.findByRole('button', { name: /^8.00 seconds/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Delete sprint' }));
+  await screen.findByText(/No 60 m sprints yet/);
+  expect(screen.getByRole('button', { name: 'Athlete: Sam' })).toBeOnTheScreen();
+});
+
+test('History shows the time of day, and exports one day under its date', async () => {
+  await open(HistoryScreen, [onDay(1), onDay(2, { timeMs: 12_630 }), onDay(3)]);
+  expect(await screen.findAllByText('18:05')).toHaveLength(3);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: /^Export.* 2 May/ })));
+  const file = new File(shareAsync.mock.lastCall[0]);
+  expect(file.name).toBe('sprints-2026-05-02.csv');
+  expect((await file.text()).split('\r\n').slice(1)).toEqual([
+    '2026-05-02 18:05:00,100,12.63,Me,auto,false,',
+  ]);
 });

@@ -1,14 +1,14 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { FlatList } from 'react-native';
 
+import { useExport } from '@/components/progress/use-export';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Typography } from '@/components/ui/typography';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { athleteLabel } from '@/utils/athlete';
-import { formatDay } from '@/utils/format-date';
 import { personalBestIds } from '@/utils/records';
 
+import { DayHeading } from './day-heading';
 import { RunRow } from './run-row';
 import { UnreadableBanner } from './unreadable-banner';
 import { useListedSprints } from './use-listed-sprints';
@@ -17,6 +17,12 @@ export function HistoryList() {
   const navigation = useAppNavigation();
   const sprints = useListedSprints();
   const bests = personalBestIds(sprints);
+  const exportRuns = useExport();
+  const exportDay = (day: string) =>
+    exportRuns(
+      sprints.filter((run) => isSameDay(run.startedAt, day)),
+      new Date(day),
+    );
 
   return (
     <FlatList
@@ -37,9 +43,7 @@ export function HistoryList() {
       renderItem={({ item: run, index }) => (
         <>
           {(index === 0 || !isSameDay(run.startedAt, sprints[index - 1].startedAt)) && (
-            <Typography role="heading" variant="label" tone="soft" className="py-2">
-              {formatDay(run.startedAt)}
-            </Typography>
+            <DayHeading day={run.startedAt} onExport={() => exportDay(run.startedAt)} />
           )}
           <RunRow
             run={run}

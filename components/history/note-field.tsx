@@ -36,7 +36,7 @@ export function NoteField({ run }: { run: Sprint }) {
         textAlignVertical="top"
         className="min-h-[96px]"
         value={text}
-        onChangeText={(next) => save(limitNote(next))}
+        onChangeText={(next) => save(limitNote(next, text))}
         hint={`Saved as you type · ${noteLength(text)}/${MAX_NOTE_LENGTH}`}
         error={failure ?? undefined}
       />

@@ -4,25 +4,40 @@ import { Icon } from '@/components/ui/icon';
 import { Typography } from '@/components/ui/typography';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Sprint } from '@/types/sprint';
+import { formatTimeOfDay } from '@/utils/format-date';
 import { formatSeconds } from '@/utils/format-time';
 
 import { runRemark } from './run-remark';
 
-type RunRowProps = { run: Sprint; isBest: boolean; title: string; detail?: string };
+type RunRowProps = {
+  run: Sprint;
+  isBest: boolean;
+  title: string;
+  detail?: string;
+  onOpen?(): void;
+};
 
-export function RunRow({ run, isBest, title, detail }: RunRowProps) {
+export function RunRow({ run, isBest, title, detail, onOpen }: RunRowProps) {
   const navigation = useAppNavigation();
   const time = formatSeconds(run.timeMs);
+  const timeOfDay = formatTimeOfDay(run.startedAt);
   const remark = runRemark(run);
   const spoken = [`${time} seconds`, isBest && 'personal best', remark, title, detail];
   return (
     <Pressable
       role="button"
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('RunDetail', { id: run.id })}
+      accessibilityHint={`Run at ${timeOfDay}`}
+      onPress={() => {
+        onOpen?.();
+        navigation.navigate('RunDetail', { id: run.id });
+      }}
       className="mb-2 min-h-[52px] flex-row items-center gap-3 rounded-card bg-surface px-4 py-2.5 active:opacity-70"
     >
-      <View className="max-w-[60%]">
+      <Typography tone="soft" style={{ fontVariant: ['tabular-nums'] }}>
+        {timeOfDay}
+      </Typography>
+      <View className="max-w-[50%]">
         <View className="flex-row items-center gap-1.5">
           <Typography variant="heading" style={{ fontVariant: ['tabular-nums'] }}>
             {time}

@@ -8,6 +8,7 @@ import { formatShortDate } from '@/utils/format-date';
 import { AVERAGED_RUNS, recentAverage } from '@/utils/records';
 import { trendOf } from '@/utils/trend';
 
+import { ChangeCard } from './change-card';
 import { StatCard } from './stat-card';
 import { TrendChart } from './trend-chart';
 
@@ -39,6 +40,7 @@ export function ProgressSummary({ runs, best }: { runs: Sprint[]; best: Sprint |
           detail={countOf(average.count, 'run')}
         />
       </View>
+      {trend.change && <ChangeCard {...trend.change} />}
       <TrendChart trend={trend} bestId={best.id} />
     </>
   );

@@ -3,6 +3,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
+import Svg, { Path } from 'react-native-svg';
 
 import { Card } from '@/components/ui/card';
 import { Typography } from '@/components/ui/typography';
@@ -50,12 +51,35 @@ function dateLabels({ from, to }: Trend) {
 
 type TrendChartProps = { trend: Trend; bestId: string };
 
-function Plot({ trend: { points, ticksMs }, bestId, width }: TrendChartProps & { width: number }) {
+/** The reps that are not on the line, as one path, since there may be thousands. */
+function OtherReps({ trend: { dots, ticksMs }, width }: { trend: Trend; width: number }) {
+  const [lowest, highest] = [ticksMs[0], ticksMs[ticksMs.length - 1]];
+  const marks = dots.map(({ run, x }) => {
+    const left = DOT_BOX / 2 + x * (width - DOT_BOX);
+    const top = HEADROOM + (PLOT_HEIGHT * (highest - run.timeMs)) / (highest - lowest);
+    return `M${Math.round(left)} ${Math.round(top)}h0.1`;
+  });
+  return (
+    <View className="absolute">
+      <Svg width={width} height={PLOT_HEIGHT + 2 * HEADROOM}>
+        <Path
+          d={[...new Set(marks)].join('')}
+          stroke={palette['ink-soft']}
+          strokeOpacity={0.7}
+          strokeWidth={4}
+          strokeLinecap="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+function Plot({ trend: { line, ticksMs }, bestId, width }: TrendChartProps & { width: number }) {
   const span = width - DOT_BOX;
-  const data = points.map(({ run, x }, index) => ({
+  const data = line.map(({ run, x }, index) => ({
     value: run.timeMs - ticksMs[0],
     // The gap to the next point, which puts each run at its date. The last gap makes room for its dot.
-    spacing: index + 1 < points.length ? (points[index + 1].x - x) * span : DOT_BOX,
+    spacing: index + 1 < line.length ? (line[index + 1].x - x) * span : DOT_BOX,
     customDataPoint: () => <Dot isBest={run.id === bestId} />,
   }));
   return (
@@ -65,7 +89,7 @@ function Plot({ trend: { points, ticksMs }, bestId, width }: TrendChartProps & {
       height={PLOT_HEIGHT}
       maxValue={ticksMs[ticksMs.length - 1] - ticksMs[0]}
       noOfSections={ticksMs.length - 1}
-      initialSpacing={DOT_BOX / 2 + points[0].x * span}
+      initialSpacing={DOT_BOX / 2 + line[0].x * span}
       endSpacing={0}
       disableScroll
       color={palette['accent-light']}
@@ -85,7 +109,7 @@ function Plot({ trend: { points, ticksMs }, bestId, width }: TrendChartProps & {
 export function TrendChart({ trend, bestId }: TrendChartProps) {
   const [width, setWidth] = useState(0);
   const dates = dateLabels(trend);
-  const ends = [trend.points[0], trend.points[trend.points.length - 1]];
+  const ends = [trend.line[0], trend.line[trend.line.length - 1]];
   const [first, last] = ends.map(({ run }) => formatSeconds(run.timeMs));
 
   return (
@@ -96,7 +120,8 @@ export function TrendChart({ trend, bestId }: TrendChartProps) {
       className="gap-2"
     >
       <Typography tone="soft">
-        {trend.thinned ? 'Fastest time of each period, in seconds' : 'Time in seconds'}
+        Best of each {trend.thinned ? 'period' : 'day'} in seconds
+        {trend.dots.length > 0 && ', other reps in grey'}
       </Typography>
       <View className="flex-row gap-2">
         <View
@@ -109,6 +134,7 @@ export function TrendChart({ trend, bestId }: TrendChartProps) {
         </View>
         <View className="flex-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
           <View className="overflow-hidden" style={{ height: PLOT_HEIGHT + 2 * HEADROOM }}>
+            {width > 0 && <OtherReps trend={trend} width={width} />}
             {width > 0 && <Plot trend={trend} bestId={bestId} width={width} />}
           </View>
           <View

@@ -3,17 +3,18 @@ import { shareCsv } from '@/services/sharing/share-csv';
 import { failureReason } from '@/services/storage/failure-reason';
 import { notify } from '@/store/notice-store';
 import { useIsPro } from '@/store/pro-store';
+import { useSprintsStore } from '@/store/sprints-store';
 import type { Sprint } from '@/types/sprint';
 import { csvFileName, sprintsToCsv } from '@/utils/csv';
 
 // Android rejects a second share sheet while one is open.
 let sharing = false;
 
-async function share(runs: readonly Sprint[]) {
+async function share(runs: readonly Sprint[], day: Date) {
   if (sharing) return;
   sharing = true;
   try {
-    await shareCsv(csvFileName(new Date()), sprintsToCsv(runs));
+    await shareCsv(csvFileName(day), sprintsToCsv(runs, useSprintsStore.getState().sprints));
   } catch (error) {
     notify(`The export failed. ${failureReason(error)}`, 'error');
   } finally {
@@ -22,12 +23,12 @@ async function share(runs: readonly Sprint[]) {
 }
 
 /** Shares the runs as CSV for Pro, and opens the Paywall for anyone else. */
-export function useExport(runs: readonly Sprint[]) {
+export function useExport() {
   const navigation = useAppNavigation();
   const isPro = useIsPro();
-  return () => {
+  return (runs: readonly Sprint[], day = new Date()) => {
     if (!isPro) navigation.navigate('Paywall');
     else if (runs.length === 0) notify('There are no sprints to export yet.', 'error');
-    else void share(runs);
+    else void share(runs, day);
   };
 }

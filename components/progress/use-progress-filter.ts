@@ -20,9 +20,14 @@ export function useProgressFilter(sprints: Sprint[]) {
       : (latest ?? { distance: lastDistance, athlete: null });
   const names = recentAthletes(sprints);
   const { distance } = wanted;
-  const athlete = names.find((name) => athleteKey(name) === athleteKey(wanted.athlete)) ?? null;
+  // An athlete whose last run was deleted stays on screen, but no name outlives the whole history.
+  const athlete =
+    names.find((name) => athleteKey(name) === athleteKey(wanted.athlete)) ??
+    (latest ? wanted.athlete : null);
 
   const choose = (patch: Partial<Filter>) =>
     setChoice({ distance, athlete, ...patch, latestThen: latestNow });
-  return { distance, athlete, names, choose };
+  /** Keeps what is shown, so that deleting or correcting the latest run does not move it. */
+  const hold = () => choose({});
+  return { distance, athlete, names, choose, hold };
 }

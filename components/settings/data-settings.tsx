@@ -14,7 +14,7 @@ import { SettingsRow } from './settings-row';
 export function DataSettings() {
   const { sprints, faults } = useSprintsStore();
   const isPro = useIsPro();
-  const exportAll = useExport(sprints);
+  const exportRuns = useExport();
   const [confirming, setConfirming] = useState(false);
   const stored = countOf(sprints.length + faults.length, 'sprint');
   const kept = isPro ? 'You keep Pro.' : 'Used free sprints are not given back.';
@@ -25,7 +25,7 @@ export function DataSettings() {
         History and photos stay on this phone and are in no backup or transfer. Export your times
         before you change phones.
       </Typography>
-      <SettingsRow icon="share-outline" label="Export all CSV" onPress={exportAll}>
+      <SettingsRow icon="share-outline" label="Export all CSV" onPress={() => exportRuns(sprints)}>
         {!isPro && <Badge label="Pro" />}
       </SettingsRow>
       <SettingsRow

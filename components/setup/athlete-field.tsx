@@ -1,12 +1,14 @@
-import { ScrollView } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/text-field';
 import { useSprintsStore } from '@/store/sprints-store';
-import { athleteKey, athleteLabel, recentAthletes } from '@/utils/athlete';
+import { athleteKey, athleteLabel, squadOf } from '@/utils/athlete';
 import { limitAthlete } from '@/utils/text-limits';
 
-const MAX_RECENT = 8;
+/** Keeps the athlete before the chosen one in sight. */
+const LEAD_IN = 72;
 
 type AthleteProps = { value: string | null; onChange(athlete: string | null): void };
 
@@ -21,30 +23,38 @@ export function AthleteField({ value, onChange, inSheet }: AthleteProps & { inSh
       autoCorrect={false}
       returnKeyType="done"
       value={value ?? ''}
-      onChangeText={(typed) => onChange(limitAthlete(typed) || null)}
+      onChangeText={(typed) => onChange(limitAthlete(typed, value ?? '') || null)}
     />
   );
 }
 
 export function RecentAthletes({ value, onChange }: AthleteProps) {
-  const recent = recentAthletes(useSprintsStore((state) => state.sprints)).slice(0, MAX_RECENT);
-  if (recent.length === 0) return null;
+  const squad = squadOf(useSprintsStore((state) => state.sprints));
+  const scroller = useRef<ScrollView>(null);
+  if (squad.length === 0) return null;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
       contentContainerClassName="gap-2"
     >
-      {[null, ...recent].map((athlete) => (
-        <Chip
-          key={athleteKey(athlete)}
-          label={athleteLabel(athlete)}
-          chosen={athleteKey(athlete) === athleteKey(value)}
-          onPress={() => onChange(athlete)}
-        />
-      ))}
+      {[null, ...squad].map((athlete) => {
+        const chosen = athleteKey(athlete) === athleteKey(value);
+        return (
+          <View
+            key={athleteKey(athlete)}
+            // The row opens at whoever ran last, so that the next in line needs no swipe.
+            onLayout={({ nativeEvent: { layout } }) =>
+              chosen && scroller.current?.scrollTo({ x: layout.x - LEAD_IN, animated: false })
+            }
+          >
+            <Chip label={athleteLabel(athlete)} chosen={chosen} onPress={() => onChange(athlete)} />
+          </View>
+        );
+      })}
     </ScrollView>
   );
 }
