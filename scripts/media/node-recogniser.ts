@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import * as runtime from 'onnxruntime-web';
+import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 
 import { loadMoonshine } from '@/services/recogniser/moonshine';
 import type { Recogniser } from '@/types/audio';
@@ -12,11 +12,13 @@ export const MODEL_FOLDER = path.join(
 
 /** The browser's recogniser, run in this process. The model loads with the first clip. */
 export function createNodeRecogniser(): Recogniser {
-  runtime.env.wasm.numThreads = 1;
+  env.wasm.numThreads = 1;
   let loading: Promise<Recogniser> | undefined;
   return {
     async recognise(samples) {
-      loading ??= loadMoonshine(runtime, (name) => readFile(path.join(MODEL_FOLDER, name)));
+      loading ??= loadMoonshine({ InferenceSession, Tensor }, (name) =>
+        readFile(path.join(MODEL_FOLDER, name)),
+      );
       return (await loading).recognise(samples);
     },
   };

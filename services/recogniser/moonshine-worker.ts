@@ -1,4 +1,4 @@
-import * as runtime from 'onnxruntime-web';
+import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 
 import { loadMoonshine } from './moonshine';
 import type { WorkerAnswer } from './moonshine-protocol';
@@ -10,8 +10,8 @@ async function fetchFile(name: string): Promise<Uint8Array> {
 }
 
 // More threads would need cross-origin isolation headers from the server.
-runtime.env.wasm.numThreads = 1;
-const loading = loadMoonshine(runtime, fetchFile);
+env.wasm.numThreads = 1;
+const loading = loadMoonshine({ InferenceSession, Tensor }, fetchFile);
 
 addEventListener('message', async ({ data }: MessageEvent<Float32Array>) => {
   const answer: WorkerAnswer = await loading
