@@ -108,6 +108,9 @@ test('a pending payment says so and unlocks when it clears', async ({ page }) =>
   await openPaywall(page);
   await buy(page, 'Lifetime', 'Buy lifetime');
   await expect(page.getByText('Payment pending')).toBeVisible();
+  await relaunchAndExpect(page, 'Lifetime is awaiting payment');
+  await openPaywall(page);
+  await expect(page.getByText('Payment pending')).toBeVisible();
   await expectAccessible(page);
   await setStore(page, { plan: 'lifetime' }, { announce: true });
   await expect(paywall(page)).toBeHidden();

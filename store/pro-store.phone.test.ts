@@ -125,6 +125,31 @@ test('a pending purchase unlocks and is finished when it clears', async () => {
   expect(fakeStore.purchases[0].finished).toBe(true);
 });
 
+test('a pending payment outlasts a relaunch, until the store drops it', async () => {
+  await launch();
+  fakeStore.sheet = 'pending';
+  await buyPlan('yearly').catch(() => {});
+  await launch();
+  expect(useProStore.getState().pending).toMatchObject({ plan: 'yearly' });
+
+  fakeStore.purchases = [];
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await launch();
+  expect(useProStore.getState().pending).toBeNull();
+});
+
+test("a subscriber's pending lifetime stays pending until it clears", async () => {
+  await launch();
+  await buyPlan('monthly');
+  fakeStore.sheet = 'pending';
+  await buyPlan('lifetime').catch(() => {});
+  await comeToForeground();
+  expect(useProStore.getState().pending).toMatchObject({ plan: 'lifetime' });
+  fakeStore.purchases = [purchaseOf('lifetime')];
+  await comeToForeground();
+  expect(useProStore.getState().pending).toBeNull();
+});
+
 test('a slow check from before a purchase does not undo it', async () => {
   let answer;
   jest.spyOn(storeBilling, 'getPurchases').mockReturnValueOnce(new Promise((r) => (answer = r)));

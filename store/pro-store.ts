@@ -3,22 +3,36 @@ import { create } from 'zustand';
 
 import { FREE_SPRINTS } from '@/constants/pro';
 import { billing } from '@/services/billing/billing';
+import { BillingError } from '@/services/billing/billing-error';
 import { readRecord, writeRecord } from '@/services/storage/records';
-import { entitlementSchema, type Entitlement, type Plan } from '@/types/entitlement';
+import {
+  entitlementSchema,
+  pendingPaymentSchema,
+  type Entitlement,
+  type PendingPayment,
+  type Plan,
+} from '@/types/entitlement';
 import { grantsPro } from '@/utils/entitlement';
 
 import { useUsageStore } from './usage-store';
 
 const ENTITLEMENT_KEY = 'entitlement';
+const PENDING_KEY = 'pending-payment';
+const pendingSchema = pendingPaymentSchema.nullable();
 
 type ProState = {
   /** The store's last answer. */
   entitlement: Entitlement | null;
   /** Whether that answer still held when it was last judged. */
   isPro: boolean;
+  pending: PendingPayment | null;
 };
 
-export const useProStore = create<ProState>(() => ({ entitlement: null, isPro: false }));
+export const useProStore = create<ProState>(() => ({
+  entitlement: null,
+  isPro: false,
+  pending: null,
+}));
 
 export const useIsPro = () => useProStore((state) => state.isPro);
 
@@ -42,11 +56,24 @@ function judge(entitlement: Entitlement | null) {
 /** Rises with each check and each answer, so that a slow check cannot undo a newer purchase. */
 let revision = 0;
 
-async function adopt(entitlement: Entitlement) {
+async function rememberPending(pending: PendingPayment | null) {
+  if (pending === useProStore.getState().pending) return;
+  useProStore.setState({ pending });
+  await writeRecord(PENDING_KEY, pendingSchema, pending).catch(() => {});
+}
+
+/** A subscriber may still be waiting for lifetime. */
+const awaited = (pending: PendingPayment | null, { isPro, plan }: Entitlement) =>
+  !isPro || (pending?.plan === 'lifetime' && plan !== 'lifetime') ? pending : null;
+
+async function adopt(entitlement: Entitlement, pending = useProStore.getState().pending) {
   revision += 1;
   judge(entitlement);
   // The store keeps the purchase, so a full disk costs only the offline copy.
-  await writeRecord(ENTITLEMENT_KEY, entitlementSchema, entitlement).catch(() => {});
+  await Promise.all([
+    writeRecord(ENTITLEMENT_KEY, entitlementSchema, entitlement).catch(() => {}),
+    rememberPending(awaited(pending, entitlement)),
+  ]);
 }
 
 async function recheck() {
@@ -56,7 +83,8 @@ async function recheck() {
     const reported = await billing.current();
     // Offline, a store answers from its own cache, which lacks a renewal that it has not heard of.
     if (!reported.isPro && useProStore.getState().isPro) await billing.getProducts();
-    if (asked === revision) await adopt(reported);
+    const pending = await billing.pending(useProStore.getState().pending);
+    if (asked === revision) await adopt(reported, pending);
   } catch {
     // No answer: the last one stands until its grace runs out.
   }
@@ -65,15 +93,25 @@ async function recheck() {
 /** Resolves once the cached entitlement is read. The store is asked in the background. */
 export async function startPro() {
   const cached = await readRecord(ENTITLEMENT_KEY, entitlementSchema).catch(() => null);
+  const pending = await readRecord(PENDING_KEY, pendingSchema).catch(() => null);
   judge(cached?.value ?? null);
+  useProStore.setState({ pending: pending?.value ?? null });
   billing.onChange(recheck);
   AppState.addEventListener('change', (state) => state === 'active' && recheck());
   void recheck();
 }
 
-/** Rejects with a BillingError, and then nothing changes. */
+/** Rejects with a BillingError, and then nothing changes, but that a pending payment is noted. */
 export async function buyPlan(plan: Plan) {
-  await adopt(await billing.purchase(plan));
+  try {
+    await adopt(await billing.purchase(plan));
+  } catch (error) {
+    if (error instanceof BillingError && error.failure === 'pending') {
+      revision += 1;
+      await rememberPending({ plan, since: new Date().toISOString() });
+    }
+    throw error;
+  }
 }
 
 /** Resolves with whether the store had anything to restore. */

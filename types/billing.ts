@@ -1,6 +1,6 @@
 import type { Duration } from 'date-fns';
 
-import type { Entitlement, Plan } from './entitlement';
+import type { Entitlement, PendingPayment, Plan } from './entitlement';
 
 export type Product = {
   plan: Plan;
@@ -19,6 +19,8 @@ export type Billing = {
   restore(): Promise<Entitlement | null>;
   /** Also finishes any purchase that was completed while the app was closed. */
   current(): Promise<Entitlement>;
+  /** The payment that is still open, given the last one that the app knew of. */
+  pending(known: PendingPayment | null): Promise<PendingPayment | null>;
   /** Fires on a renewal, a refund, or a pending payment that clears. Returns its undo. */
   onChange(listener: () => void): () => void;
   /** Where a subscriber cancels, as a sentence names it and as a link. */

@@ -14,3 +14,8 @@ export const entitlementSchema = z.object({
 });
 
 export type Entitlement = z.infer<typeof entitlementSchema>;
+
+/** A purchase that waits for cash, a bank or a parent's approval. */
+export const pendingPaymentSchema = z.object({ plan: z.enum(PLANS), since: z.iso.datetime() });
+
+export type PendingPayment = z.infer<typeof pendingPaymentSchema>;

@@ -1,6 +1,6 @@
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
-import { discardSharedCsv } from '@/services/sharing/share-csv';
+import { discardSharedFile } from '@/services/sharing/share-file';
 import { notify } from '@/store/notice-store';
 
 type ConfirmDeleteProps = {
@@ -25,7 +25,7 @@ export function ConfirmDelete({
     onClose();
     // The last exported file holds names and notes too.
     onDelete()
-      .then(discardSharedCsv)
+      .then(discardSharedFile)
       .then(
         () => notify(done),
         (error: Error) => notify(`Deleting failed. ${error.message}`, 'error'),

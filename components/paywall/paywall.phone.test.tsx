@@ -47,3 +47,18 @@ test("a refusal shows the store's reason", async () => {
     'Purchases are switched off on this phone.',
   );
 });
+
+test('a later visit still shows a pending payment in place of the plans', async () => {
+  fakeStore.sheet = 'pending';
+  const { unmount } = render(<Paywall onClose={jest.fn()} />);
+  await press('button', 'Start free trial');
+  await screen.findByText('Payment pending');
+  unmount();
+
+  render(<Paywall onClose={jest.fn()} />);
+  await screen.findByText('Payment pending');
+  expect(screen.queryByRole('radio')).toBeNull();
+  await press('button', 'Choose another plan');
+  expect(screen.getByText('Yearly is awaiting payment')).toBeOnTheScreen();
+  expect(screen.getAllByRole('radio')).toHaveLength(3);
+});

@@ -22,7 +22,17 @@ export function Paywall({ onClose }: { onClose(): void }) {
   const { storefront, warning } = billing;
   const heldPlan = useProPlan();
   const sprintsLeft = useFreeSprintsLeft();
-  const { products = [], problem, loading, step, reload, buy, restore } = useCheckout();
+  const {
+    products = [],
+    problem,
+    loading,
+    step,
+    pending,
+    showPlans,
+    reload,
+    buy,
+    restore,
+  } = useCheckout();
   const [choice, setChoice] = useState<Plan>();
 
   const subscribed = heldPlan === 'monthly' || heldPlan === 'yearly';
@@ -34,14 +44,22 @@ export function Paywall({ onClose }: { onClose(): void }) {
     .map((product) => ({ plan: product.plan, ...describeProduct(product, storefront.name) }));
   const chosen = offers.find(({ plan }) => plan === choice) ?? offers.at(0);
 
-  if (step === 'pending') {
+  if (step === 'pending' && pending) {
     return (
       <ScrollView contentContainerClassName="grow">
         <EmptyState icon="time-outline" message="Payment pending">
           <Typography role="alert" tone="soft" className="text-center">
-            Pro unlocks as soon as {storefront.name} confirms it. You can leave this screen.
+            {PLAN_NAMES[pending.plan]} unlocks as soon as {storefront.name} confirms it. You can
+            leave this screen.
           </Typography>
-          <Button label="Done" variant="quiet" className="min-w-[160px]" onPress={onClose} />
+          <Button label="Done" className="min-w-[220px]" onPress={onClose} />
+          {/* The App Store never says that a request was turned down. */}
+          <Button
+            label="Choose another plan"
+            variant="quiet"
+            className="min-w-[220px]"
+            onPress={showPlans}
+          />
         </EmptyState>
       </ScrollView>
     );
@@ -50,6 +68,12 @@ export function Paywall({ onClose }: { onClose(): void }) {
   return (
     <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
       {warning && <Banner {...warning} />}
+      {pending && (
+        <Banner
+          title={`${PLAN_NAMES[pending.plan]} is awaiting payment`}
+          detail="If it clears, another plan is charged as well."
+        />
+      )}
       {sprintsLeft === null ? <PlanSummary /> : <ProPitch sprintsLeft={sprintsLeft} />}
       {shopping && loading && (
         <ActivityIndicator aria-label="Loading prices" color={palette.ink} className="py-16" />

@@ -1,6 +1,8 @@
 import { Button } from '@/components/ui/button';
+import { Typography } from '@/components/ui/typography';
+import { PLAN_NAMES } from '@/constants/pro';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { useIsPro } from '@/store/pro-store';
+import { useIsPro, useProStore } from '@/store/pro-store';
 
 import { PlanSummary } from './plan-summary';
 
@@ -8,8 +10,12 @@ import { PlanSummary } from './plan-summary';
 export function ProStatus() {
   const navigation = useAppNavigation();
   const isPro = useIsPro();
+  const pending = useProStore((state) => state.pending);
   return (
     <PlanSummary>
+      {pending && (
+        <Typography tone="caution">{PLAN_NAMES[pending.plan]} is awaiting payment</Typography>
+      )}
       <Button
         label={isPro ? 'Manage Pro' : 'Get Pro'}
         variant={isPro ? 'quiet' : 'primary'}

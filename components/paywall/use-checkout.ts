@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { billing } from '@/services/billing/billing';
 import { BillingError } from '@/services/billing/billing-error';
 import { notify } from '@/store/notice-store';
-import { buyPlan, restorePurchases } from '@/store/pro-store';
+import { buyPlan, restorePurchases, useProStore } from '@/store/pro-store';
 import type { Product } from '@/types/billing';
 import type { Plan } from '@/types/entitlement';
 
@@ -19,7 +19,10 @@ function explain(error: unknown) {
 /** The Paywall's side of a visit to the store. An empty catalogue is still loading. */
 export function useCheckout() {
   const [catalogue, setCatalogue] = useState<Catalogue>({});
-  const [step, setStep] = useState<'choosing' | 'waiting' | 'pending'>('choosing');
+  const [step, setStep] = useState<'choosing' | 'waiting' | 'pending'>(() =>
+    useProStore.getState().pending ? 'pending' : 'choosing',
+  );
+  const pending = useProStore((state) => state.pending);
   const loading = !catalogue.products && catalogue.problem === undefined;
 
   useEffect(() => {
@@ -46,6 +49,8 @@ export function useCheckout() {
     ...catalogue,
     loading,
     step,
+    pending,
+    showPlans: () => setStep('choosing'),
     reload: () => setCatalogue({}),
     buy: (plan: Plan) => visitStore(() => buyPlan(plan)),
     restore: () =>

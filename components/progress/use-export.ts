@@ -1,5 +1,5 @@
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { shareCsv } from '@/services/sharing/share-csv';
+import { shareFile } from '@/services/sharing/share-file';
 import { failureReason } from '@/services/storage/failure-reason';
 import { notify } from '@/store/notice-store';
 import { useIsPro } from '@/store/pro-store';
@@ -14,7 +14,12 @@ async function share(runs: readonly Sprint[], day: Date) {
   if (sharing) return;
   sharing = true;
   try {
-    await shareCsv(csvFileName(day), sprintsToCsv(runs, useSprintsStore.getState().sprints));
+    const text = sprintsToCsv(runs, useSprintsStore.getState().sprints);
+    await shareFile({
+      name: csvFileName(day),
+      type: 'csv',
+      write: async (append) => append(new TextEncoder().encode(text)),
+    });
   } catch (error) {
     notify(`The export failed. ${failureReason(error)}`, 'error');
   } finally {

@@ -1,3 +1,5 @@
+import { addHours } from 'date-fns/addHours';
+import { isFuture } from 'date-fns/isFuture';
 import { Platform } from 'react-native';
 
 import { PLANS, PRODUCT_IDS } from '@/constants/pro';
@@ -20,6 +22,9 @@ const GOOGLE_PLAY = {
   name: 'Google Play',
   subscriptionsUrl: 'https://play.google.com/store/account/subscriptions',
 };
+
+/** The App Store lists no pending purchase and announces no refusal. Ask to Buy lapses in a day. */
+const APP_STORE_PENDING_HOURS = 24;
 
 async function ask<Value>(call: (store: StoreBillingModule) => Promise<StoreAnswer<Value>>) {
   if (!storeBilling) {
@@ -90,6 +95,20 @@ export const billing: Billing = {
     // Offline, Google Play lists nothing and raises no error.
     await billing.getProducts();
     return null;
+  },
+
+  async pending(known) {
+    if (Platform.OS === 'ios') {
+      return known && isFuture(addHours(known.since, APP_STORE_PENDING_HOURS)) ? known : null;
+    }
+    const purchases = await ask((store) => store.getPurchases());
+    const plan = PLANS.find((candidate) =>
+      purchases.some(
+        ({ productId, state }) => productId === PRODUCT_IDS[candidate] && state === 'pending',
+      ),
+    );
+    if (!plan) return null;
+    return plan === known?.plan ? known : { plan, since: new Date().toISOString() };
   },
 
   onChange(listener) {
