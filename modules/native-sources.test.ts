@@ -11,6 +11,8 @@ const sources = fs
 
 const read = (file) => fs.readFileSync(path.join(__dirname, file), 'utf8');
 
+const source = (name) => read(sources.find((file) => file.endsWith(name)));
+
 async function syntaxErrors(extension, text) {
   const grammar = require.resolve(`tree-sitter-wasms/out/tree-sitter-${GRAMMARS[extension]}.wasm`);
   const parser = new Parser().setLanguage(await Language.load(fs.readFileSync(grammar)));
@@ -42,7 +44,7 @@ it.each([
     new RegExp(`/\\*\\* ${other} only.*\\n.*`, 'g'),
     '',
   );
-  const native = read(sources.find((file) => file.endsWith(name)));
+  const native = source(name);
   const functions = [...native.matchAll(/(Async)?Function(?:<\w+>)?\("(\w+)"\)/g)].map(
     ([, async, fn]) => [fn, !!async],
   );
@@ -55,4 +57,29 @@ it.each([
     !!async,
   ]);
   expect(Object.fromEntries([...functions, ...events])).toEqual(Object.fromEntries(members));
+});
+
+// No compiler for either phone runs in the tests, so these read the source.
+describe('the audio', () => {
+  it("puts Android's tones, voice and volume keys on one stream", () => {
+    const [, stream] = source('Speaker.kt').match(/SPEAKER_ATTRIBUTES.*USAGE_(\w+)/);
+    expect(source('Speaker.kt')).toContain('AudioTrack(SPEAKER_ATTRIBUTES');
+    expect(source('Announcer.kt')).toContain('setAudioAttributes(SPEAKER_ATTRIBUTES)');
+    expect(source('SprintCaptureModule.kt')).toMatch(
+      new RegExp(`OnActivityEntersForeground.*volumeControlStream = AudioManager.STREAM_${stream}`),
+    );
+  });
+
+  it('fails an Android tone only if the playback head never moved', () => {
+    expect(source('Speaker.kt').match(/\b(throw|error|check|require)\w*[ (]\w+/g)).toEqual([
+      'checkNotNull(headNs',
+    ]);
+    expect(source('Speaker.kt')).toMatch(/played = track.playbackHeadPosition[^]*headNs = /);
+  });
+
+  it("looks at the iPhone microphone's own format before it taps it", () => {
+    expect(source('SprintAudio.swift')).toMatch(
+      /hardware = engine.inputNode.inputFormat[^]*guard hardware.sampleRate > 0[^]*installTap/,
+    );
+  });
 });

@@ -46,7 +46,7 @@ beforeAll(() => {
 afterAll(() => fs.rmSync(copy, { recursive: true, force: true }));
 
 describe('the iOS project', () => {
-  it('explains the camera, the microphone and speech recognition, and stays in the foreground', () => {
+  it('explains each permission, and stays in the foreground', () => {
     const info = read('ios/VoiceSprintTimer/Info.plist');
     const texts = Object.fromEntries(
       [...info.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g)].map((match) =>
@@ -58,9 +58,20 @@ describe('the iOS project', () => {
     expect(texts).toEqual({
       Camera: expect.stringMatching(/finish line.*stay on this phone/),
       Microphone: expect.stringMatching(/START.*No audio is kept/),
+      Motion: expect.stringMatching(/stands level/),
       SpeechRecognition: expect.stringMatching(/START.*on this phone only/),
     });
     expect(info).not.toContain('UIBackgroundModes');
+  });
+
+  it('has the scene life cycle, without which iOS 27 stops the app at launch', () => {
+    const delegate = read('ios/VoiceSprintTimer/AppDelegate.swift');
+    expect(read('ios/VoiceSprintTimer/Info.plist')).toMatch(
+      /UIApplicationSceneManifest[^]*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</,
+    );
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    // The scene's delegate makes the window and starts React Native, which must happen only once.
+    expect(delegate).not.toMatch(/UIWindow\(|startReactNative/);
   });
 
   it('leaves AsyncStorage out of backups, as it is by default, and hides the photos from Files', () => {
@@ -136,8 +147,12 @@ describe('autolinking', () => {
     }
   });
 
-  it.each(['ios', 'android'])('finds VisionCamera and its companions for %s', (platform) => {
-    expect(Object.keys(link('react-native-config', '--platform', platform).dependencies)).toEqual(
+  it.each([
+    ['ios', { podspecPath: expect.stringMatching(/onnxruntime-react-native.podspec$/) }],
+    ['android', { packageInstance: 'new OnnxruntimePackage()' }],
+  ])('finds VisionCamera, its companions and ONNX Runtime for %s', (platform, runtime) => {
+    const { dependencies } = link('react-native-config', '--platform', platform);
+    expect(Object.keys(dependencies)).toEqual(
       expect.arrayContaining([
         'react-native-vision-camera',
         'react-native-vision-camera-worklets',
@@ -146,5 +161,18 @@ describe('autolinking', () => {
         'react-native-worklets',
       ]),
     );
+    expect(dependencies['onnxruntime-react-native'].platforms[platform]).toMatchObject(runtime);
   });
+});
+
+it('builds ONNX Runtime with this Gradle, for 16 KB pages, on natives of its own version', () => {
+  const file = (name) => read(`node_modules/onnxruntime-react-native/${name}`);
+  const { version } = JSON.parse(file('package.json'));
+  const gradle = file('android/build.gradle');
+  expect(gradle).not.toContain('VersionNumber');
+  expect(gradle).toContain('FLEXIBLE_PAGE_SIZES=ON');
+  expect(gradle).toContain(`onnxruntime-android:${version}@aar`);
+  expect(file('onnxruntime-react-native.podspec')).toContain(
+    `"onnxruntime-c", "~> ${version.replace(/\d+$/, '0')}"`,
+  );
 });

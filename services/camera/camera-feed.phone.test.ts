@@ -33,6 +33,11 @@ it.each([
   });
 });
 
+it("gets 720p frames, although the preview asks for the screen's size", async () => {
+  await mountFeed();
+  expect(camera.formatWidth).toBe(720);
+});
+
 it('keeps one stream from Setup to Result, and one frame output for good', async () => {
   const feed = await mountFeed();
   feed.update({ locked: true, request: { ...REQUEST, watching: true } });

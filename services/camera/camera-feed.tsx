@@ -106,6 +106,8 @@ export function CameraFeed({ active, request, locked, onEvent, onFault }: Camera
           outputs={[output]}
           constraints={[
             { fps: FRAME_RATES.find((fps) => device.supportsFPS(fps)) ?? 30 },
+            // On iOS the preview, which asks for the screen's size, would otherwise outweigh it.
+            { resolutionBias: output },
             ...STEADY,
           ]}
           orientationSource="interface"

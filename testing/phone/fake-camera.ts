@@ -35,6 +35,8 @@ const defaults = () => ({
   outputsMade: 0,
   starts: 0,
   constraints: [],
+  /** The short side of the format that VisionCamera would choose. */
+  formatWidth: null,
   locks: [],
 });
 
@@ -108,6 +110,21 @@ const controller = {
   dispose() {},
 };
 
+/** As ConstraintResolver.swift does, on a 1170 by 2532 screen: earlier constraints weigh more. */
+function chooseFormatWidth(constraints) {
+  const penalty = (width, { resolutionBias: output }) => {
+    if (!output) return 0;
+    if (output.thread) return 2 * Math.abs(Math.log(width / output.options.targetResolution.width));
+    return 2 * Math.log(Math.max(2532 / ((width * 16) / 9), 1));
+  };
+  const total = (width) =>
+    constraints.reduce(
+      (sum, one, at) => sum + penalty(width, one) * (constraints.length + 1 - at),
+      0,
+    );
+  return [540, 720, 1080, 2160].sort((one, other) => total(one) - total(other))[0];
+}
+
 function createSession() {
   let output = null;
   return {
@@ -116,6 +133,9 @@ function createSession() {
       if (camera.permission !== 'authorized') throw new Error('Camera Permission not yet granted!');
       output = connection.outputs.map((one) => one.output).find((one) => one.thread);
       camera.constraints = connection.constraints.filter((one) => !one.resolutionBias);
+      camera.formatWidth = ios
+        ? chooseFormatWidth(connection.constraints)
+        : output.options.targetResolution.width;
       return [controller];
     },
     async start() {
