@@ -1,8 +1,12 @@
 const shared = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // This build is exported only to `import`, which Jest does not use.
+    '^@zip.js/zip.js/(lib/.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
+  },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native.*|@?expo.*|@react-navigation|@gorhom|@sentry|nativewind|gifted-charts-core|p-queue|p-timeout)/)',
+    '/node_modules/(?!(.*react-native.*|@?expo.*|@react-navigation|@gorhom|@sentry|@zip.js|nativewind|gifted-charts-core|p-queue|p-timeout)/)',
   ],
 };
 
