@@ -9,6 +9,19 @@ module.exports = defineConfig([
   { rules: { 'import/no-named-as-default-member': 'off' } },
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   {
+    files: ['{app,components}/**/*.tsx'],
+    ignores: ['components/ui/pressable.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[source.value='react-native'] [imported.name='Pressable']",
+          message: 'Take Pressable from components/ui/pressable, which guards against double taps.',
+        },
+      ],
+    },
+  },
+  {
     files: ['timing/**/*.ts'],
     ignores: ['**/*.test.ts', '**/testing/**'],
     rules: {

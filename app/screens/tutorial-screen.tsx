@@ -1,10 +1,11 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { StepDots } from '@/components/tutorial/step-dots';
 import { TutorialCard } from '@/components/tutorial/tutorial-card';
 import { PERMISSIONS_CARD, STEP_CARDS } from '@/components/tutorial/tutorial-cards';
 import { Button } from '@/components/ui/button';
+import { Pressable } from '@/components/ui/pressable';
 import { Screen } from '@/components/ui/screen';
 import { Typography } from '@/components/ui/typography';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
@@ -41,11 +42,7 @@ export function TutorialScreen() {
       title="Tutorial"
       onBack={step > 0 ? back : undefined}
       accessory={
-        <Pressable
-          role="button"
-          onPress={skip}
-          className="-mr-2 min-h-[44px] justify-center px-2 active:opacity-70"
-        >
+        <Pressable role="button" onPress={skip} className="-mr-2 min-h-[44px] justify-center px-2">
           <Typography variant="label" tone="soft" maxFontSizeMultiplier={1.3}>
             Skip
           </Typography>

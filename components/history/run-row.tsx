@@ -1,6 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Typography } from '@/components/ui/typography';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { Sprint } from '@/types/sprint';
@@ -32,7 +33,7 @@ export function RunRow({ run, isBest, title, detail, onOpen }: RunRowProps) {
         onOpen?.();
         navigation.navigate('RunDetail', { id: run.id });
       }}
-      className="mb-2 min-h-[52px] flex-row items-center gap-3 rounded-card bg-surface px-4 py-2.5 active:opacity-70"
+      className="mb-2 min-h-[52px] flex-row items-center gap-3 rounded-card bg-surface px-4 py-2.5"
     >
       <Typography tone="soft" style={{ fontVariant: ['tabular-nums'] }}>
         {timeOfDay}

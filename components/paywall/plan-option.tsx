@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Typography } from '@/components/ui/typography';
 
 type PlanOptionProps = {
@@ -21,7 +22,7 @@ export function PlanOption({ name, cost, offer, chosen, disabled, onPress }: Pla
       disabled={disabled}
       onPress={() => onPress()}
       className={clsx(
-        'min-h-[60px] flex-row items-center gap-3 rounded-card border-2 bg-surface px-3 py-2 active:opacity-70',
+        'min-h-[60px] flex-row items-center gap-3 rounded-card border-2 bg-surface px-3 py-2',
         chosen ? 'border-accent-light' : 'border-surface',
       )}
     >

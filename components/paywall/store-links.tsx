@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Pressable } from '@/components/ui/pressable';
 import { Typography } from '@/components/ui/typography';
 import { notify } from '@/store/notice-store';
 
@@ -19,7 +20,7 @@ export function StoreLinks({ subscriptionsUrl }: { subscriptionsUrl: string | nu
           key={label}
           role="link"
           onPress={() => openURL(url).catch(() => notify(`Could not open ${url}`, 'error'))}
-          className="min-h-[44px] shrink justify-center active:opacity-70"
+          className="min-h-[44px] shrink justify-center"
         >
           <Typography tone="soft" className="text-center underline">
             {label}

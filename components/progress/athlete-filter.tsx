@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { SelectButton } from '@/components/ui/select-button';
 import { Sheet } from '@/components/ui/sheet';
 import { Typography } from '@/components/ui/typography';
@@ -37,7 +38,7 @@ export function AthleteFilter({ names, value, onChange }: AthleteFilterProps) {
                   aria-checked={chosen}
                   onPress={() => choose(athlete)}
                   className={clsx(
-                    'min-h-[48px] flex-row items-center gap-2 rounded-control px-3 py-2 active:opacity-70',
+                    'min-h-[48px] flex-row items-center gap-2 rounded-control px-3 py-2',
                     chosen && 'bg-hairline',
                   )}
                 >

@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
 import { Sheet } from '@/components/ui/sheet';
 import { Typography } from '@/components/ui/typography';
 import { saveCorrection } from '@/store/result-store';
@@ -52,7 +53,7 @@ export function CandidatesSheet({
               aria-checked={shown}
               onPress={() => choose(candidate)}
               className={clsx(
-                'flex-row items-center gap-3 rounded-card border bg-raised p-2 active:opacity-70',
+                'flex-row items-center gap-3 rounded-card border bg-raised p-2',
                 shown ? 'border-ink' : 'border-raised',
               )}
             >

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
+import { Pressable, type PressableProps } from '@/components/ui/pressable';
 import { Typography } from '@/components/ui/typography';
 
 type SettingsRowProps = Pick<PressableProps, 'role' | 'aria-checked'> & {
@@ -26,7 +26,7 @@ export function SettingsRow({
       role="button"
       {...access}
       onPress={() => onPress()}
-      className="min-h-[56px] flex-row items-center gap-3 rounded-card bg-surface px-4 py-2 active:opacity-70"
+      className="min-h-[56px] flex-row items-center gap-3 rounded-card bg-surface px-4 py-2"
     >
       <Icon name={icon} size={20} color={tone} />
       <Typography variant="label" tone={tone} className="min-w-0 flex-1">

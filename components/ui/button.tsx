@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Typography } from './typography';
 
 const FILLS = { primary: 'bg-accent', quiet: 'bg-raised', danger: 'bg-danger' };
@@ -29,9 +29,10 @@ export function Button({
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
+      meaning={label}
       className={clsx(
-        'min-h-[52px] flex-row items-center justify-center gap-2 rounded-control px-3 py-2 active:opacity-70',
+        'min-h-[52px] flex-row items-center justify-center gap-2 rounded-control px-3 py-2',
         disabled ? 'bg-hairline' : FILLS[variant],
         className,
       )}

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
 import { Typography } from './typography';
 
 type ChipProps = {
@@ -17,9 +17,10 @@ export function Chip({ label, onPress, icon, spokenLabel, chosen }: ChipProps) {
     <Pressable
       role="button"
       aria-label={spokenLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
+      meaning={label}
       className={clsx(
-        'min-h-[44px] min-w-[44px] shrink flex-row items-center justify-center gap-1.5 rounded-control px-3 active:opacity-70',
+        'min-h-[44px] min-w-[44px] shrink flex-row items-center justify-center gap-1.5 rounded-control px-3',
         chosen ? 'bg-ink' : 'bg-raised',
       )}
     >

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { Pressable } from 'react-native';
 
 import { Icon, type IconName } from './icon';
+import { Pressable } from './pressable';
 
 type IconButtonProps = { icon: IconName; label: string; onPress(): void; className?: string };
 
@@ -10,11 +10,8 @@ export function IconButton({ icon, label, onPress, className }: IconButtonProps)
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onPress()}
-      className={clsx(
-        'h-[44px] w-[44px] items-center justify-center rounded-control active:opacity-70',
-        className,
-      )}
+      onPress={onPress}
+      className={clsx('h-[44px] w-[44px] items-center justify-center rounded-control', className)}
     >
       <Icon name={icon} />
     </Pressable>

@@ -6,6 +6,7 @@ import { dismissNotice, useNoticeStore } from '@/store/notice-store';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { HEADER_HEIGHT } from './screen';
 import { Typography } from './typography';
 
 const KINDS = {
@@ -14,6 +15,7 @@ const KINDS = {
   lasting: { icon: 'warning', color: 'caution', shownMs: null },
 } as const;
 
+/** Sits under the header and far above the main button, so that both stay within reach. */
 export function NoticeToast() {
   const notice = useNoticeStore((state) => state.notice);
   const { top } = useSafeAreaInsets();
@@ -30,7 +32,7 @@ export function NoticeToast() {
   return (
     <View
       className="absolute inset-x-4 z-50 flex-row items-center gap-2 rounded-control border border-hairline bg-raised pl-3"
-      style={{ top: top + 8 }}
+      style={{ top: top + HEADER_HEIGHT }}
     >
       <Icon name={icon} size={20} color={color} />
       <Typography role="alert" className="flex-1 py-2">

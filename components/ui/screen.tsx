@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Typography } from './typography';
 
+export const HEADER_HEIGHT = 60;
+
 type ScreenProps = {
   title: string;
   children: ReactNode;
@@ -22,7 +24,7 @@ export function Screen({ title, children, accessory, onBack, aboveTabs }: Screen
       className="flex-1 bg-canvas"
       style={{ paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }}
     >
-      <View className="min-h-[60px] flex-row items-center gap-2 px-4">
+      <View className="flex-row items-center gap-2 px-4" style={{ minHeight: HEADER_HEIGHT }}>
         {onBack && (
           <IconButton icon="chevron-back" label="Back" onPress={onBack} className="-ml-3" />
         )}

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { Pressable } from './pressable';
 import { Typography } from './typography';
 
 type SegmentedProps<Value> = {
@@ -26,7 +27,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'min-h-[44px] min-w-[44px] grow items-center justify-center rounded-md px-1 active:opacity-70',
+              'min-h-[44px] min-w-[44px] grow items-center justify-center rounded-md px-1',
               chosen && 'bg-ink',
             )}
           >

@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
-import { Pressable } from 'react-native';
 
 import { Icon } from './icon';
+import { Pressable } from './pressable';
 import { Typography } from './typography';
 
 type SelectButtonProps = { label: string; value: string; onPress(): void; className?: string };
@@ -12,9 +12,9 @@ export function SelectButton({ label, value, onPress, className }: SelectButtonP
     <Pressable
       role="button"
       aria-label={`${label}: ${value}`}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx(
-        'min-h-[48px] flex-row items-center gap-1 rounded-control bg-surface px-3 py-1 active:opacity-70',
+        'min-h-[48px] flex-row items-center gap-1 rounded-control bg-surface px-3 py-1',
         className,
       )}
     >

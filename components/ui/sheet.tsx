@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
@@ -12,20 +13,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackPress } from '@/hooks/use-back-press';
 
 import { IconButton } from './icon-button';
+import { Pressable } from './pressable';
 import { Typography } from './typography';
 
 const TOP_GAP = 24;
 
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.7}
+      // The library's own tap would close a sheet that a double tap has just opened.
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+    >
+      <Pressable role="button" aria-label="Dismiss" onPress={close} className="flex-1" />
+    </BottomSheetBackdrop>
+  );
+}
+
 // The library's own handle and background announce themselves as sliders.
-const Backdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    opacity={0.7}
-    accessibilityLabel="Dismiss"
-  />
-);
 const Background = ({ style }: BottomSheetBackgroundProps) => (
   <View style={style} className="rounded-t-sheet bg-surface" />
 );

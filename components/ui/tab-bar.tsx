@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { TabRoutes } from '@/types/navigation';
 
 import { Icon } from './icon';
+import { Pressable } from './pressable';
 
 const ICONS = {
   Time: 'stopwatch',
@@ -26,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-label={name}
             aria-selected={current}
             onPress={() => navigation.navigate(name)}
-            className="h-[68px] flex-1 items-center justify-center active:opacity-70"
+            className="h-[68px] flex-1 items-center justify-center"
           >
             <View
               className={clsx(
