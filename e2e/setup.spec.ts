@@ -42,6 +42,26 @@ test('the line is dragged and nudged, and must be touched again after a launch',
   await expect(button(page, 'Ready')).toBeDisabled();
 });
 
+test('a tap or a scroll neither moves the line nor confirms it', async ({ page, rig }) => {
+  await openApp(page);
+  await rig.advance(1);
+  const { x, y, width, height } = await line(page).boundingBox();
+  const [lineX, middleY] = [x + width / 2, y + height / 2];
+  async function stroke(fromX, right, down) {
+    await page.mouse.move(fromX, middleY);
+    await page.mouse.down();
+    await page.mouse.move(fromX + right, middleY + down, { steps: 8 });
+    await page.mouse.up();
+  }
+  await stroke(lineX + 70, 0, 0);
+  await stroke(lineX + 70, -60, 0);
+  await stroke(lineX + 10, 4, 0);
+  await stroke(lineX, 20, 90);
+  await rig.advance(1);
+  await expect(line(page)).toHaveAttribute('aria-valuenow', '50');
+  await expect(button(page, 'Ready')).toBeDisabled();
+});
+
 test('testing the line shows the chosen frame, and saves and counts nothing', async ({
   page,
   rig,

@@ -11,8 +11,9 @@ export const resultTime = (page: Page) => page.getByTestId('result-time');
 export const runningClock = (page: Page) => page.getByTestId('running-clock');
 export const historyRows = (page: Page) => button(page, /^\d+\.\d\d seconds, /);
 
-/** Leaves the line where it is, which is enough for it to count as placed. */
-export const touchLine = (page: Page) => page.getByRole('slider', { name: 'Finish line' }).click();
+/** Accepts the line where it is, as a keyboard or a screen reader can. */
+export const touchLine = (page: Page) =>
+  page.getByRole('slider', { name: 'Finish line' }).press('Enter');
 
 export async function placeLineAndArm(page: Page) {
   await touchLine(page);

@@ -3,7 +3,7 @@ import { filmCell, filmGrid } from '@/utils/film-grid';
 import { rowToRgba } from '@/utils/frame-to-rgba';
 import type { Size } from '@/utils/line-geometry';
 
-const SLICE_MS = 2;
+const SLICE_MS = 4;
 /** Below the last of these, a smaller picture looks better than a blockier one. */
 const QUALITIES = [85, 70, 55, 40];
 const LEAST_SIDE = 16;

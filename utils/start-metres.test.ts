@@ -13,3 +13,13 @@ test.each([
 test.each(['', ' ', '-1', '400.1', '1e2', '12 yd', '1,2,3'])('%j is refused', (typed) => {
   expect(typedMetresSchema.safeParse(typed).success).toBe(false);
 });
+
+it('never guesses at a thousands separator, and keeps a tenth of a metre', () => {
+  const read = (typed) => typedMetresSchema.safeParse(typed).data;
+  expect(['1,000', '1.000 m', '99.1234567', '0,125'].map(read)).toEqual([
+    undefined,
+    undefined,
+    99.1,
+    0.1,
+  ]);
+});

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { StepDots } from '@/components/tutorial/step-dots';
+import { SwipeableStep } from '@/components/tutorial/swipeable-step';
 import { TutorialCard } from '@/components/tutorial/tutorial-card';
 import { PERMISSIONS_CARD, STEP_CARDS } from '@/components/tutorial/tutorial-cards';
 import { Button } from '@/components/ui/button';
@@ -49,9 +50,9 @@ export function TutorialScreen() {
         </Pressable>
       }
     >
-      <View aria-live="polite" className="flex-1">
+      <SwipeableStep step={step} count={STEP_CARDS.length + 1} onChange={setStep}>
         <TutorialCard key={step} {...(stepCard ?? PERMISSIONS_CARD)} />
-      </View>
+      </SwipeableStep>
       <View className="gap-4 p-4">
         {stepCard && <StepDots current={step} count={STEP_CARDS.length} />}
         <Button
