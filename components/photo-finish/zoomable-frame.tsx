@@ -11,7 +11,7 @@ import { drawnSize, type Size } from '@/utils/line-geometry';
 import type { Film } from './film';
 
 const BUTTON_ZOOM = 2.5;
-const MAX_ZOOM = 5;
+const MAX_ZOOM = 4;
 
 function FilmFrame({ film, index, size }: { film: Film; index: number; size: Size }) {
   const { columns, rows } = filmGrid(film.timesMs.length);
@@ -78,8 +78,8 @@ export function ZoomableFrame({ photoUri, lineX, film, index, showsPhoto }: Zoom
                 style={[StyleSheet.absoluteFill, { opacity: showsPhoto ? 1 : 0 }]}
               />
               <View
-                className="absolute inset-y-0 w-[1.5px] bg-danger"
-                style={{ left: lineX * size.width - 0.75 }}
+                className="absolute inset-y-0 w-px bg-danger"
+                style={{ left: lineX * size.width - 0.5 }}
               />
             </View>
           </ResumableZoom>
