@@ -52,7 +52,7 @@ function dateLabels({ from, to }: Trend) {
 type TrendChartProps = { trend: Trend; bestId: string };
 
 /** The reps that are not on the line, as one path, since there may be thousands. */
-function OtherReps({ trend: { dots, ticksMs }, width }: { trend: Trend; width: number }) {
+function OtherReps({ trend: { dots, thinned, ticksMs }, width }: { trend: Trend; width: number }) {
   const [lowest, highest] = [ticksMs[0], ticksMs[ticksMs.length - 1]];
   const marks = dots.map(({ run, x }) => {
     const left = DOT_BOX / 2 + x * (width - DOT_BOX);
@@ -65,7 +65,7 @@ function OtherReps({ trend: { dots, ticksMs }, width }: { trend: Trend; width: n
         <Path
           d={[...new Set(marks)].join('')}
           stroke={palette['ink-soft']}
-          strokeOpacity={0.7}
+          strokeOpacity={thinned ? 0.3 : 0.7}
           strokeWidth={4}
           strokeLinecap="round"
         />
