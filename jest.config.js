@@ -6,7 +6,7 @@ const shared = {
   },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native.*|@?expo.*|@react-navigation|@gorhom|@sentry|@zip.js|nativewind|gifted-charts-core|p-queue|p-timeout)/)',
+    '/node_modules/(?!(.*react-native.*|@?expo.*|@react-navigation|@gorhom|@sentry|@zip.js|@moonshine-ai|nativewind|gifted-charts-core|p-queue|p-timeout)/)',
   ],
 };
 
@@ -17,6 +17,7 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/**/*.phone.test.{ts,tsx}'],
   // As in a phone build, React Compiler is on: it can break a worklet.
   transform: {
+    '\\.onnx$': '<rootDir>/testing/phone/file-asset.js',
     '\\.[jt]sx?$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },

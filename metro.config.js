@@ -1,7 +1,10 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
 
-module.exports = withNativeWind(getSentryExpoConfig(__dirname), {
+const config = getSentryExpoConfig(__dirname);
+config.resolver.assetExts.push('onnx');
+
+module.exports = withNativeWind(config, {
   input: './global.css',
   // The default of 14 would shrink every spacing on a phone, touch targets included.
   inlineRem: 16,

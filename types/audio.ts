@@ -61,11 +61,6 @@ export type VoiceStart = {
 };
 
 export type VoiceFault =
-  | 'microphone-denied'
-  | 'microphone-unavailable'
-  | 'speech-denied'
-  | 'no-on-device-recogniser'
-  | 'model-not-downloaded'
-  | 'recogniser-failed';
+  'microphone-denied' | 'microphone-unavailable' | 'speech-denied' | 'recogniser-failed';
 
 export type ToneName = 'beep' | 'set' | 'go' | 'warning';

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { openSystemSettings } from '@/components/setup/camera-notice';
@@ -6,10 +5,8 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Typography } from '@/components/ui/typography';
 import { DEFAULT_COUNTDOWN_S } from '@/constants/countdown';
-import { downloadSpeechModel } from '@/services/recogniser/recogniser';
 import { startCountdown } from '@/store/arming';
 import { retryListening } from '@/store/listening-store';
-import { notify } from '@/store/notice-store';
 import type { VoiceFault } from '@/types/audio';
 import { describeWait, walkingWaitS } from '@/utils/start-wording';
 
@@ -17,32 +14,10 @@ const REASONS: Record<VoiceFault, string> = {
   'microphone-denied': 'The microphone is not allowed.',
   'microphone-unavailable': 'The microphone is missing or in use.',
   'speech-denied': 'Speech recognition is not allowed.',
-  'no-on-device-recogniser':
-    'This phone cannot recognise English by itself. On an iPhone, turn on Dictation.',
-  'model-not-downloaded': 'The English speech model is not on this phone yet.',
   'recogniser-failed': 'Speech recognition failed.',
 };
 
-function DownloadButton() {
-  const [downloading, setDownloading] = useState(false);
-  function download() {
-    setDownloading(true);
-    void downloadSpeechModel()
-      .then(retryListening, (error: Error) => notify(error.message, 'error'))
-      .finally(() => setDownloading(false));
-  }
-  return (
-    <Button
-      label="Download the speech model"
-      variant="quiet"
-      disabled={downloading}
-      onPress={download}
-    />
-  );
-}
-
 function Remedy({ fault }: { fault: VoiceFault }) {
-  if (fault === 'model-not-downloaded') return <DownloadButton />;
   if (fault === 'recogniser-failed')
     return <Button label="Try voice again" variant="quiet" onPress={retryListening} />;
   if (fault !== 'microphone-denied' && fault !== 'speech-denied') return null;

@@ -47,10 +47,9 @@ it('reports a model that cannot load, and tries again when asked', async () => {
   const check = adapter.checkRecogniser();
   await workers[0].answer({ error: 'HTTP 404' });
   expect(await check).toBe('recogniser-failed');
-  const download = adapter.downloadSpeechModel();
+  const again = adapter.checkRecogniser();
   await workers[1].answer({ score: 0 });
-  await download;
-  expect(await adapter.checkRecogniser()).toBeNull();
+  expect(await again).toBeNull();
 });
 
 it('replaces a worker that never answers', async () => {

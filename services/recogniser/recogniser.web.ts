@@ -57,7 +57,3 @@ export function checkRecogniser(): Promise<VoiceFault | null> {
     () => 'recogniser-failed',
   );
 }
-
-export async function downloadSpeechModel(): Promise<void> {
-  await loadWorker();
-}

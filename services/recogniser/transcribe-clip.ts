@@ -39,7 +39,9 @@ function listen(uri: string, lang: string): Promise<Transcription> {
     const subscriptions = [
       Speech.addListener('audiostart', () => (begun = true)),
       Speech.addListener('result', ({ results }) => {
-        if (begun && results.length > 0) outcome.readings = results.map((one) => one.transcript);
+        // A blank final result can follow a good partial one.
+        const readings = results.map((one) => one.transcript).filter((text) => text.trim());
+        if (begun && readings.length > 0) outcome.readings = readings;
       }),
       Speech.addListener('error', ({ error }) => (outcome.error ??= error)),
       Speech.addListener('end', () => (begun || outcome.error) && finish()),
@@ -52,6 +54,9 @@ function listen(uri: string, lang: string): Promise<Transcription> {
       interimResults: true,
       maxAlternatives: 3,
       contextualStrings: ['start'],
+      // Both are the library's advice for single words.
+      iosTaskHint: 'confirmation',
+      androidIntentOptions: { EXTRA_LANGUAGE_MODEL: 'web_search' },
       audioSource: { uri, sampleRate: SAMPLE_RATE, audioChannels: 1 },
     });
   });

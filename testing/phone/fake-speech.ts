@@ -24,6 +24,7 @@ const defaults = () => ({
   answerDelayMs: 300,
   /** Gives the readings of a clip with sound in it, `{ error }`, or null for no answer at all. */
   hear: (_samples) => ['Start'],
+  blankFinal: false,
   /** Fails every request, as when Dictation is off. */
   refusal: null,
   requests: [],
@@ -86,12 +87,6 @@ export const speechModule = {
     if (speech.androidVersion < 13) return { locales: [], installedLocales: [] };
     return { locales: speech.locales, installedLocales: speech.installedLocales };
   },
-  ...(!ios && {
-    async androidTriggerOfflineModelDownload({ locale }) {
-      speech.installedLocales.push(locale);
-      return { status: 'download_success' };
-    },
-  }),
   start(options) {
     cancel();
     const canStayLocal = ios
@@ -106,7 +101,12 @@ export const speechModule = {
     events.emit('audiostart', { uri: null });
     if (!answer) return;
     if (answer.error) later('error', answer);
-    else later('result', { isFinal: true, results: answer.map((transcript) => ({ transcript })) });
+    else {
+      const result = (isFinal, texts) =>
+        later('result', { isFinal, results: texts.map((transcript) => ({ transcript })) });
+      result(false, answer);
+      result(true, speech.blankFinal ? [''] : answer);
+    }
     later('end');
   },
   abort() {

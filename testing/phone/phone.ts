@@ -2,9 +2,10 @@ import { act } from '@testing-library/react-native';
 
 import { camera } from './fake-camera';
 import { capture } from './fake-capture';
+import { onnx } from './fake-onnx';
 import { speech } from './fake-speech';
 
-export { camera, capture, speech };
+export { camera, capture, onnx, speech };
 export { trueNs } from './fake-capture';
 export { savedPicture } from './fake-nitro';
 export { blockAppThread, workletErrors } from './fake-worklets';
@@ -13,13 +14,16 @@ export { blockAppThread, workletErrors } from './fake-worklets';
 export function startEachWithAPhone() {
   // One fake clock for the whole file keeps the timeline from ever going back.
   beforeAll(() => jest.useFakeTimers());
-  beforeEach(() => [camera, capture, speech].forEach((part) => part.reset()));
+  beforeEach(() => [camera, capture, onnx, speech].forEach((part) => part.reset()));
 }
 
 /** Lets time pass in short steps, so that React renders on the way as it would on a phone. */
 export async function pass(ms) {
   for (let left = ms; left > 0; left -= 50) {
-    await act(() => jest.advanceTimersByTimeAsync(Math.min(left, 50)));
+    await act(async () => {
+      await jest.advanceTimersByTimeAsync(Math.min(left, 50));
+      await onnx.idle();
+    });
   }
 }
 

@@ -1,9 +1,15 @@
 import { configure } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
+import { NativeModules } from 'react-native';
+
+import { onnxModule } from './fake-onnx';
 
 // The default of one second would make a busy machine fail a test.
 configure({ asyncUtilTimeout: 20_000 });
 
 // Replaces the native edge, and nothing above it: VisionCamera's own hooks run for real.
+NativeModules.Onnxruntime = onnxModule;
+requireNativeModule('ExpoAsset').downloadAsync = async (uri) => uri;
 jest.mock('@/modules/sprint-capture', () => ({
   SprintCapture: jest.requireActual('./fake-capture').captureModule,
 }));

@@ -1,0 +1,4 @@
+declare module '*.onnx' {
+  const asset: number;
+  export default asset;
+}
