@@ -17,7 +17,7 @@ const phone = (platform) => ({
   testMatch: ['<rootDir>/**/*.phone.test.{ts,tsx}'],
   // As in a phone build, React Compiler is on: it can break a worklet.
   transform: {
-    '\\.onnx$': '<rootDir>/testing/phone/file-asset.js',
+    '\\.(onnx|wav)$': '<rootDir>/testing/phone/file-asset.js',
     '\\.[jt]sx?$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
