@@ -1,24 +1,27 @@
 import { NS_PER_S } from '@/constants/time';
 import type { Frame } from '@/types/camera';
 
+import { detectChange } from './change-detection';
 import {
-  copyGlance,
-  createGlance,
+  copyDescriptor,
+  createDescriptor,
   createGrid,
-  describeLayout,
-  likeness,
-  takeGlance,
-  type Glance,
+  layoutOf,
+  correlation,
+  describeFrame,
+  type Descriptor,
   type Grid,
-} from './glance';
-import { hearWitnesses } from './witnesses';
+} from './descriptor';
+import { createShiftTracker, trackShift, type ShiftTracker } from './shift-tracker';
 
-const GLANCE_EVERY_NS = 0.195 * NS_PER_S;
+const CHECK_EVERY_NS = 0.195 * NS_PER_S;
 /** A longer wait for a frame means that the camera was off, which is no evidence of anything. */
 const MAX_GAP_NS = NS_PER_S;
 /** A wholly new view that keeps still is a move: someone that near the lens would sway. */
-const FROZEN = { likeness: 0.9, forNs: 0.95 * NS_PER_S };
-const STILL = { likeness: 0.7, forNs: 1.95 * NS_PER_S };
+const FROZEN = { correlation: 0.9, forNs: 0.95 * NS_PER_S };
+const STILL = { correlation: 0.7, forNs: 1.95 * NS_PER_S };
+/** A small shift must outlast the rocking after a tap or a gust. */
+const SHIFTED_FOR_NS = 1.95 * NS_PER_S;
 /** Any other change may be someone at the lens, until it has lasted this long. */
 const CHANGED_FOR_NS = 6 * NS_PER_S;
 /** A shirt or a hand at the lens has less than this share of the detail that the view had. */
@@ -28,22 +31,24 @@ const RESTING_SHARE = 0.6;
 
 type Views = {
   grid: Grid;
-  placed: Glance;
-  previous: Glance;
-  latest: Glance;
+  reference: Descriptor;
+  previous: Descriptor;
+  latest: Descriptor;
   /** The view when it last came to rest. */
-  resting: Glance;
-  witnesses: Uint8Array;
+  resting: Descriptor;
+  stable: Uint8Array;
+  tracker: ShiftTracker | null;
 };
 
 export type MovementMonitor = {
   placement: number | null;
   reported: boolean;
   views: Views | null;
-  glancedNs: number;
-  /** The last glance that still showed the placed view. */
+  checkedNs: number;
+  /** The last check that still showed the reference view. */
   inPlaceNs: number;
   changedSinceNs: number;
+  shiftedSinceNs: number;
   stillSinceNs: number;
   /** Whether it has not stirred at all since then. */
   frozen: boolean;
@@ -55,9 +60,10 @@ export function createMovementMonitor(): MovementMonitor {
     placement: null,
     reported: false,
     views: null,
-    glancedNs: 0,
+    checkedNs: 0,
     inPlaceNs: 0,
     changedSinceNs: Infinity,
+    shiftedSinceNs: Infinity,
     stillSinceNs: Infinity,
     frozen: false,
   };
@@ -67,47 +73,61 @@ function createViews(grid: Grid): Views {
   'worklet';
   return {
     grid,
-    placed: createGlance(grid),
-    previous: createGlance(grid),
-    latest: createGlance(grid),
-    resting: createGlance(grid),
-    witnesses: new Uint8Array(2 * grid.columns * grid.rows),
+    reference: createDescriptor(grid),
+    previous: createDescriptor(grid),
+    latest: createDescriptor(grid),
+    resting: createDescriptor(grid),
+    stable: new Uint8Array(2 * grid.columns * grid.rows),
+    tracker: null,
   };
 }
 
-function isAtRest({ placed, latest, resting }: Views, alikeAbove: number) {
+function isAtRest({ reference, latest, resting }: Views, alikeAbove: number) {
   'worklet';
   let alike = 0;
   let detail = 0;
-  let placedDetail = 0;
-  for (let patch = 0; patch < placed.detailed.length; patch++) {
-    placedDetail += placed.detailed[patch];
+  let referenceDetail = 0;
+  for (let patch = 0; patch < reference.detailed.length; patch++) {
+    referenceDetail += reference.detailed[patch];
     detail += latest.detailed[patch];
-    if (latest.detailed[patch] && likeness(latest, resting, patch) > alikeAbove) alike++;
+    if (latest.detailed[patch] && correlation(latest, resting, patch) > alikeAbove) alike++;
   }
-  return alike > RESTING_SHARE * detail && alike > DETAIL_OF_A_VIEW * placedDetail;
+  return alike > RESTING_SHARE * detail && alike > DETAIL_OF_A_VIEW * referenceDetail;
 }
 
-function hasLasted(monitor: MovementMonitor, views: Views, isPlacing: boolean) {
+function forgetChange(monitor: MovementMonitor) {
   'worklet';
-  const nowNs = monitor.glancedNs;
-  const verdict = isPlacing ? 'unknown' : hearWitnesses(views);
+  monitor.changedSinceNs = monitor.shiftedSinceNs = monitor.stillSinceNs = Infinity;
+}
+
+function hasLasted(monitor: MovementMonitor, views: Views, frame: Frame, isPlacing: boolean) {
+  'worklet';
+  const nowNs = monitor.checkedNs;
+  const verdict = isPlacing ? 'unknown' : detectChange(views);
   if (verdict === 'unknown') {
     // Nothing has held still yet, as when the phone is still in the hand.
-    copyGlance(views.latest, views.placed);
-    views.witnesses.fill(0);
+    copyDescriptor(views.latest, views.reference);
+    views.stable.fill(0);
+    views.tracker = null;
+    forgetChange(monitor);
   }
+  if (verdict === 'in-place' && !views.tracker) views.tracker = createShiftTracker(frame);
+  const shift = views.tracker ? trackShift(views.tracker, frame) : 'unknown';
+  // A view that is being sought, as behind a runner, neither begins a shift nor ends one.
+  if (shift === 'shifted') monitor.shiftedSinceNs = Math.min(monitor.shiftedSinceNs, nowNs);
+  if (shift === 'still') monitor.shiftedSinceNs = Infinity;
+  if (shift === 'shifted' && nowNs - monitor.shiftedSinceNs >= SHIFTED_FOR_NS) return true;
   if (verdict === 'unknown' || verdict === 'in-place') {
-    monitor.inPlaceNs = nowNs;
+    if (shift === 'still' || shift === 'unknown') monitor.inPlaceNs = nowNs;
     monitor.changedSinceNs = monitor.stillSinceNs = Infinity;
     return false;
   }
   monitor.changedSinceNs = Math.min(monitor.changedSinceNs, nowNs);
   const mayBeResting = verdict === 'replaced' && monitor.stillSinceNs !== Infinity;
-  if (mayBeResting && isAtRest(views, STILL.likeness)) {
-    monitor.frozen = monitor.frozen && isAtRest(views, FROZEN.likeness);
+  if (mayBeResting && isAtRest(views, STILL.correlation)) {
+    monitor.frozen = monitor.frozen && isAtRest(views, FROZEN.correlation);
   } else {
-    copyGlance(views.latest, views.resting);
+    copyDescriptor(views.latest, views.resting);
     monitor.stillSinceNs = nowNs;
     monitor.frozen = true;
   }
@@ -119,21 +139,22 @@ function hasLasted(monitor: MovementMonitor, views: Views, isPlacing: boolean) {
 export function watchForMove(monitor: MovementMonitor, frame: Frame, placement: number) {
   'worklet';
   const isPlacing = placement !== monitor.placement;
-  const waitedNs = frame.timestampNs - monitor.glancedNs;
-  if (!isPlacing && (monitor.reported || Math.abs(waitedNs) < GLANCE_EVERY_NS)) return null;
-  if (Math.abs(waitedNs) > MAX_GAP_NS) monitor.changedSinceNs = monitor.stillSinceNs = Infinity;
+  const waitedNs = frame.timestampNs - monitor.checkedNs;
+  if (!isPlacing && (monitor.reported || Math.abs(waitedNs) < CHECK_EVERY_NS)) return null;
+  if (Math.abs(waitedNs) > MAX_GAP_NS) forgetChange(monitor);
   monitor.placement = placement;
-  monitor.glancedNs = frame.timestampNs;
+  monitor.checkedNs = frame.timestampNs;
 
   let { views } = monitor;
   let hasTurned = false;
-  if (views?.grid.layout !== describeLayout(frame)) {
+  if (views?.grid.layout !== layoutOf(frame)) {
     const grid = createGrid(frame);
     hasTurned = views?.grid.columns !== grid.columns;
-    views = monitor.views = views && !hasTurned ? { ...views, grid } : createViews(grid);
+    views = monitor.views =
+      views && !hasTurned ? { ...views, grid, tracker: null } : createViews(grid);
   }
-  copyGlance(views.latest, views.previous);
-  takeGlance(views.grid, frame, views.latest);
-  monitor.reported = (hasTurned && !isPlacing) || hasLasted(monitor, views, isPlacing);
+  copyDescriptor(views.latest, views.previous);
+  describeFrame(views.grid, frame, views.latest);
+  monitor.reported = (hasTurned && !isPlacing) || hasLasted(monitor, views, frame, isPlacing);
   return monitor.reported ? monitor.inPlaceNs : null;
 }

@@ -15,7 +15,7 @@ const PLAIN = 0.2;
  * tile its edges from top to bottom. They are kept apart because a pan leaves lanes and horizon
  * as they were. Each patch has mean 0 and length 1, so brightness and contrast are gone from it.
  */
-export type Glance = {
+export type Descriptor = {
   /** All zeros for a plain patch, which is then like nothing. */
   patches: Float32Array;
   /** 1 for each patch that shows more than grain. */
@@ -31,7 +31,7 @@ export type Grid = {
   cells: Float32Array;
 };
 
-export function describeLayout({ width, height, luma }: Frame) {
+export function layoutOf({ width, height, luma }: Frame) {
   'worklet';
   return `${width} ${height} ${luma.bytesPerSample}`;
 }
@@ -48,16 +48,16 @@ export function createGrid(frame: Frame): Grid {
     sampleColumns[at] = x * luma.bytesPerSample;
   }
   const cells = new Float32Array((columns * CELLS + 1) * (rows * CELLS + 1));
-  return { layout: describeLayout(frame), columns, rows, sampleColumns, cells };
+  return { layout: layoutOf(frame), columns, rows, sampleColumns, cells };
 }
 
-export function createGlance({ columns, rows }: Grid): Glance {
+export function createDescriptor({ columns, rows }: Grid): Descriptor {
   'worklet';
   const count = 2 * columns * rows;
   return { patches: new Float32Array(count * TILE_CELLS), detailed: new Uint8Array(count) };
 }
 
-export function copyGlance(from: Glance, to: Glance) {
+export function copyDescriptor(from: Descriptor, to: Descriptor) {
   'worklet';
   to.patches.set(from.patches);
   to.detailed.set(from.detailed);
@@ -94,12 +94,12 @@ function firstCell({ columns, rows }: Grid, patch: number) {
   return CELLS * (Math.floor(tile / columns) * (columns * CELLS + 1) + (tile % columns));
 }
 
-/** Overwrites `glance` with what `frame` shows. */
-export function takeGlance(grid: Grid, frame: Frame, glance: Glance) {
+/** Overwrites `descriptor` with what `frame` shows. */
+export function describeFrame(grid: Grid, frame: Frame, descriptor: Descriptor) {
   'worklet';
   const grain = PLAIN + GRAIN * averageCells(grid, frame);
   const { cells } = grid;
-  const { patches } = glance;
+  const { patches } = descriptor;
   const stride = grid.columns * CELLS + 1;
   const tiles = grid.columns * grid.rows;
   for (let patch = 0; patch < 2 * tiles; patch++) {
@@ -118,7 +118,7 @@ export function takeGlance(grid: Grid, frame: Frame, glance: Glance) {
     }
     const mean = sum / TILE_CELLS;
     const length = Math.sqrt(squares - sum * mean);
-    glance.detailed[patch] = length > grain * CELLS ? 1 : 0;
+    descriptor.detailed[patch] = length > grain * CELLS ? 1 : 0;
     if (length > PLAIN * CELLS) {
       for (let at = start; at < end; at++) patches[at] = (patches[at] - mean) / length;
     } else {
@@ -127,8 +127,12 @@ export function takeGlance(grid: Grid, frame: Frame, glance: Glance) {
   }
 }
 
-/** The correlation of one patch in two glances: 1 when they are alike, about 0 when unrelated. */
-export function likeness({ patches: one }: Glance, { patches: other }: Glance, patch: number) {
+/** The correlation of one patch in two descriptors: 1 when they are alike, about 0 when unrelated. */
+export function correlation(
+  { patches: one }: Descriptor,
+  { patches: other }: Descriptor,
+  patch: number,
+) {
   'worklet';
   let sum = 0;
   for (let at = patch * TILE_CELLS, end = at + TILE_CELLS; at < end; at++) {
