@@ -1,6 +1,46 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const TESTS = ['**/*.test.*', '**/testing/**'];
+const NO_CLOCK = 'The engine and the session have no clock of their own: pass the time in.';
+
+/** From the bottom up. The first five are shared by phone, browser and replay. */
+const LAYERS = [
+  'constants',
+  'types',
+  'utils',
+  'timing',
+  'session',
+  'modules',
+  'services',
+  'store',
+  'hooks',
+  'components',
+  'app',
+];
+
+function holdLayer(layer, index) {
+  const above = [...LAYERS.slice(index + 1), 'scripts', 'e2e', 'testing'];
+  const patterns = [
+    {
+      regex: `^(@/(${above.join('|')})(/|$)|\\.\\./)`,
+      message: 'No folder imports from one above it.',
+    },
+  ];
+  if (index <= LAYERS.indexOf('session')) {
+    patterns.push({
+      regex: '^(react|@react|expo|zustand(?!/vanilla)|node:)',
+      allowTypeImports: true,
+      message: 'Phone, browser and replay share this folder, so it stays free of all three.',
+    });
+  }
+  return {
+    files: [`${layer}/**/*.{ts,tsx}`],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
 module.exports = defineConfig([
   expoConfig,
   { ignores: ['dist', 'dist-phones', 'public', 'ios', 'android', '.expo', 'test-results'] },
@@ -21,27 +61,22 @@ module.exports = defineConfig([
       ],
     },
   },
+  ...LAYERS.map(holdLayer),
   {
-    files: ['timing/**/*.ts'],
-    ignores: ['**/*.test.ts', '**/testing/**'],
+    files: ['{timing,session}/**/*.ts'],
+    ignores: TESTS,
     rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: '^(@/(?!(timing|types|constants|utils)/)|\\.\\./|react|expo|zustand|node:)',
-              message: 'The engine is shared by phone, browser and replay, so it stays pure.',
-            },
-          ],
-        },
-      ],
       'no-restricted-globals': [
         'error',
-        ...['Date', 'performance', 'setTimeout', 'setInterval'].map((name) => ({
+        ...['performance', 'setTimeout', 'setInterval'].map((name) => ({
           name,
-          message: 'The engine has no clock of its own: pass the time in.',
+          message: NO_CLOCK,
         })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: "[callee.name='Date'][arguments.length=0]", message: NO_CLOCK },
+        { selector: "[object.name='Date'][property.name='now']", message: NO_CLOCK },
       ],
     },
   },

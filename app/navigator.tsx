@@ -6,9 +6,10 @@ import { enableScreens } from 'react-native-screens';
 
 import { TabBar } from '@/components/ui/tab-bar';
 import palette from '@/constants/palette.json';
-import { useSessionStore } from '@/store/session-store';
+import { useSession } from '@/store/session-store';
 import type { StackRoutes, TabRoutes } from '@/types/navigation';
 
+import { CheckScreen } from './screens/check-screen';
 import { HistoryScreen } from './screens/history-screen';
 import { PaywallScreen } from './screens/paywall-screen';
 import { ProgressScreen } from './screens/progress-screen';
@@ -26,7 +27,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.canvas } };
 
 function Tabs() {
-  const idle = useSessionStore((session) => session.state === 'idle');
+  const idle = useSession(({ state }) => state === 'idle');
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
@@ -50,6 +51,7 @@ export function Navigator({ firstLaunch }: { firstLaunch: boolean }) {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Tutorial" component={TutorialScreen} />
         <Stack.Screen name="RunDetail" component={RunDetailScreen} />
+        <Stack.Screen name="Check" component={CheckScreen} />
         <Stack.Screen
           name="Paywall"
           component={PaywallScreen}

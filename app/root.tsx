@@ -17,7 +17,8 @@ import { NoticeToast } from '@/components/ui/notice-toast';
 import { startCrashReports } from '@/services/crash-reports/crash-reports';
 import { loadStoredData } from '@/store/load-stored-data';
 import { startPro } from '@/store/pro-store';
-import { useUsageStore } from '@/store/usage-store';
+import { session } from '@/store/session-store';
+import { useTutorialStore } from '@/store/tutorial-store';
 
 import { Navigator } from './navigator';
 
@@ -31,11 +32,13 @@ export function Root() {
     PlusJakartaSans_700Bold,
   });
   const [dataLoaded, setDataLoaded] = useState(false);
-  const tutorialDone = useUsageStore((state) => state.usage.tutorialDone);
+  const tutorialDone = useTutorialStore((state) => state.tutorialDone);
   const ready = dataLoaded && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void Promise.all([loadStoredData(), startPro()]).finally(() => setDataLoaded(true));
+    void Promise.all([loadStoredData(), startPro()])
+      .then(session.launch)
+      .finally(() => setDataLoaded(true));
   }, []);
 
   useEffect(() => {

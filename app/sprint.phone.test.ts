@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { TONES } from '@/constants/tones';
-import { cancelSession } from '@/store/session-store';
+import { session } from '@/store/session-store';
 import { useSettingsStore } from '@/store/settings-store';
 import { useSprintsStore } from '@/store/sprints-store';
 import { launchApp, layOut, setAppState, tap } from '@/testing/phone/launch-app';
@@ -18,6 +18,7 @@ import {
 } from '@/testing/phone/phone';
 import { samplePicture, stageSampleSprint } from '@/testing/phone/sample-scene';
 import { frameToRgba } from '@/utils/frame-to-rgba';
+import { photoNamesOf } from '@/utils/photo-names';
 
 /** In the sample, the torso crosses 8.604 s into the file, which makes 6.90 s over 50 m. */
 const CROSSING_S = 8.604;
@@ -39,7 +40,7 @@ beforeEach(() => {
   complaints = jest.spyOn(console, 'error');
 });
 afterEach(async () => {
-  cancelSession();
+  act(session.end);
   await pass(1000);
   expect(complaints).not.toHaveBeenCalled();
   expect(workletErrors).toEqual([]);
@@ -115,7 +116,8 @@ it('goes from a fresh install to a saved sprint with its photo', async () => {
   await pass(10_000);
   expect(runs()).toMatchObject([{ distance: 50, finishMethod: 'auto' }]);
   const photos = new Directory(Paths.document, 'photos').list();
-  expect(photos.map((photo) => photo.name)).toEqual([runs()[0].photoPath]);
+  expect(photos.map((photo) => photo.name)).toEqual(photoNamesOf(runs()[0]));
+  expect(photos).toHaveLength(2);
   expect(Math.abs(momentOf(savedPicture(photos[0].uri)) - CROSSING_S)).toBeLessThan(0.05);
 
   await tap('Done');
@@ -138,7 +140,7 @@ it('times a countdown from when the go tone sounded', async () => {
   await pass(3000);
   const crossingNs = scene.play() + CROSSING_S * 1e9;
   await pass(10_500);
-  expect(tonesPlayed()).toEqual(['set', 'go']);
+  expect(tonesPlayed()).toEqual(['set', 'go', 'finish']);
   const expectedMs = (crossingNs - capture.played[1].soundedAtNs) / 1e6 - TRAVEL_MS;
   expect(Math.abs(shownMs() - expectedMs)).toBeLessThanOrEqual(40);
   await tap('Discard');

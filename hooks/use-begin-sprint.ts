@@ -1,16 +1,18 @@
-import { armTimer } from '@/store/arming';
-import { mayStartSprint } from '@/store/pro-store';
-import { cancelSession } from '@/store/session-store';
-import { useSetupStore } from '@/store/setup-store';
+import { FREE_REPS_TO_CHECK } from '@/constants/pro';
+import { notify } from '@/store/notice-store';
+import { session } from '@/store/session-store';
 
 import { useAppNavigation } from './use-app-navigation';
 
-/** Ready and Next Sprint: arms the timer, unless the quota is used up or the camera has moved. */
+/** Ready and Next Sprint: arms the timer, or leads to whatever stands in the way. */
 export function useBeginSprint() {
   const navigation = useAppNavigation();
   return () => {
-    if (mayStartSprint() && useSetupStore.getState().line === 'placed') return armTimer();
-    cancelSession();
-    if (!mayStartSprint()) navigation.navigate('Paywall');
+    const outcome = session.arm();
+    if (outcome === 'no-free-sprints') navigation.navigate('Paywall');
+    if (outcome !== 'too-many-to-check') return;
+    notify(`Save or discard one of your ${FREE_REPS_TO_CHECK} reps to check first.`, 'error');
+    if (session.store.getState().state === 'idle')
+      navigation.navigate('Tabs', { screen: 'History' });
   };
 }

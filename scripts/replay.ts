@@ -6,8 +6,10 @@ import { fromUser } from '@/scripts/user-path';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/types/settings';
 import { callerSchema, distanceSchema, lineXSchema } from '@/types/sprint';
 
+import { learnVoice } from './media/learn-voice';
+import { createNodeRecogniser } from './media/node-recogniser';
 import { replayFile, type ReplayOptions } from './replay/replay-file';
-import { formatReport, shownOutcome, toReport } from './replay/report';
+import { formatReport, formatSession, mainRep, toReport, toSessionReport } from './replay/report';
 import { writePhoto } from './replay/write-photo';
 
 const text = z.string().trim().toLowerCase().min(1);
@@ -22,12 +24,31 @@ const flag =
     return parsed.data;
   };
 
-async function replay(file: string, options: ReplayOptions & { photo?: string; json?: boolean }) {
-  const session = await replayFile(fromUser(file), options);
-  const crossing = shownOutcome(session)?.crossing;
-  if (options.photo && crossing) writePhoto(fromUser(options.photo), crossing.photo, options.line);
-  const report = toReport(session);
-  console.log(options.json ? JSON.stringify(report) : formatReport(report));
+type Flags = Omit<ReplayOptions, 'voiceprints' | 'wholeSession'> & {
+  photo?: string;
+  shoutTest?: string;
+  session?: boolean;
+  json?: boolean;
+};
+
+async function replay(file: string, flags: Flags) {
+  const recogniser = createNodeRecogniser();
+  const voiceprints = flags.shoutTest
+    ? await learnVoice(fromUser(flags.shoutTest), recogniser)
+    : [];
+  const options = { ...flags, voiceprints, wholeSession: flags.session };
+  const replayed = await replayFile(fromUser(file), options, recogniser);
+
+  const photo = replayed.photoOf(mainRep(replayed));
+  if (flags.photo && photo) writePhoto(fromUser(flags.photo), photo, flags.line);
+  if (flags.session) {
+    const reports = toSessionReport(replayed);
+    if (flags.json) for (const report of reports) console.log(JSON.stringify(report));
+    else console.log(formatSession(reports));
+  } else {
+    const report = toReport(replayed);
+    console.log(flags.json ? JSON.stringify(report) : formatReport(report));
+  }
 }
 
 const { lastLineX, lastDistance, caller, sensitivity } = DEFAULT_SETTINGS;
@@ -68,7 +89,13 @@ const command = new Command('npm run -s replay --')
     'write the photo finish as a JPEG',
     flag(z.string().min(1), 'a file name'),
   )
-  .option('--json', 'print one line of JSON')
+  .option(
+    '--shout-test <file>',
+    'learn the voice from a recording of the three test shouts',
+    flag(z.string().min(1), 'a file name'),
+  )
+  .option('--session', 'report every rep that History would hold')
+  .option('--json', 'print JSON: one line, or with --session one for each rep')
   .showSuggestionAfterError(false)
   .action(replay);
 

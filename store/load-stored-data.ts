@@ -1,11 +1,11 @@
 import { backend } from '@/services/storage/backend';
-import { failureReason } from '@/services/storage/failure-reason';
+import { failureReason } from '@/utils/failure-reason';
 import type { RecordFault } from '@/types/storage';
 
 import { notify } from './notice-store';
 import { loadSettings } from './settings-store';
-import { loadSprints, removeStrayPhotos, useSprintsStore } from './sprints-store';
-import { loadUsage } from './usage-store';
+import { logbook, removeStrayPhotos, useSprintsStore } from './sprints-store';
+import { loadTutorial } from './tutorial-store';
 
 /** One save in another tab is several writes, and "Delete all data" thousands. */
 const SETTLE_MS = 200;
@@ -21,7 +21,7 @@ const reportFailure = (error: unknown) =>
 function followOtherTabs() {
   let timer: ReturnType<typeof setTimeout>;
   // Settings are not followed: another tab must not move this one's line in mid-sprint.
-  const reload = () => Promise.all([loadUsage(), loadSprints()]).catch(reportFailure);
+  const reload = () => logbook.load().catch(reportFailure);
   backend.onOutsideChange(() => {
     clearTimeout(timer);
     timer = setTimeout(reload, SETTLE_MS);
@@ -31,7 +31,7 @@ function followOtherTabs() {
 /** Never rejects: whatever cannot be read is reported, and the app starts without it. */
 export async function loadStoredData() {
   followOtherTabs();
-  const loads = [loadSettings(), loadUsage(), loadSprints()];
+  const loads = [loadSettings(), loadTutorial(), logbook.load()];
   const results = await Promise.all(loads.map((load) => load.catch(reportFailure)));
   const fault = [...results, ...useSprintsStore.getState().faults].find(Boolean);
   if (fault) notify(FAULT_NOTICES[fault], 'error');

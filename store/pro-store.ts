@@ -14,7 +14,7 @@ import {
 } from '@/types/entitlement';
 import { grantsPro } from '@/utils/entitlement';
 
-import { useUsageStore } from './usage-store';
+import { useSprintsStore } from './sprints-store';
 
 const ENTITLEMENT_KEY = 'entitlement';
 const PENDING_KEY = 'pending-payment';
@@ -42,12 +42,9 @@ export const useProPlan = () =>
 
 /** Null for Pro. */
 export function useFreeSprintsLeft() {
-  const sprintsUsed = useUsageStore((state) => state.usage.sprintsUsed);
+  const sprintsUsed = useSprintsStore((state) => state.sprintsUsed);
   return useIsPro() ? null : Math.max(0, FREE_SPRINTS - sprintsUsed);
 }
-
-export const mayStartSprint = () =>
-  useProStore.getState().isPro || useUsageStore.getState().usage.sprintsUsed < FREE_SPRINTS;
 
 function judge(entitlement: Entitlement | null) {
   useProStore.setState({ entitlement, isPro: grantsPro(entitlement, new Date()) });

@@ -1,20 +1,61 @@
-import { create } from 'zustand';
+import { randomUUID } from 'expo-crypto';
+import { useStore } from 'zustand';
 
+import { getCameraPermission, requestCameraPermission } from '@/services/camera/camera-permission';
+import { nowNs } from '@/services/clock';
+import { vibrate } from '@/services/haptics';
 import {
-  applyToSession,
-  IDLE_SESSION,
-  type SessionEvent,
-  type SessionState,
-} from '@/timing/session/session';
+  getMicrophonePermission,
+  openMicrophone,
+  requestMicrophonePermission,
+} from '@/services/microphone/microphone';
+import { encodeFilm, encodePhoto, releasePhoto } from '@/services/photo-encoder';
+import { checkRecogniser, recognisers } from '@/services/recogniser/recogniser';
+import { sampleSprint } from '@/services/sample/sample-sprint';
+import { say, stopSpeaking } from '@/services/speech';
+import { playTone } from '@/services/tones';
+import { createSession } from '@/session/controller';
+import type { SessionState } from '@/session/state';
+import { findCrossings } from '@/timing/finish/refine';
+import { createVoiceStart } from '@/timing/voice/voice-start';
+import type { Settings } from '@/types/settings';
 
-export const useSessionStore = create<SessionState>(() => IDLE_SESSION);
+import { dismissNotice, notify } from './notice-store';
+import { useProStore } from './pro-store';
+import { changeSettings, useSettingsStore } from './settings-store';
+import { logbook } from './sprints-store';
 
-/** Returns whether the event changed anything. */
-export function dispatch(event: SessionEvent) {
-  const before = useSessionStore.getState();
-  const after = applyToSession(before, event);
-  useSessionStore.setState(after, true);
-  return after !== before;
+export const session = createSession({
+  clock: { nowNs, epochMs: () => Date.now() },
+  newId: randomUUID,
+  camera: {
+    getPermission: getCameraPermission,
+    requestPermission: requestCameraPermission,
+    findCrossings,
+  },
+  microphone: {
+    getPermission: getMicrophonePermission,
+    requestPermission: requestMicrophonePermission,
+    open: openMicrophone,
+    createVoiceStart: (events, voiceprints) =>
+      createVoiceStart({ recognisers, voiceprints, events }),
+    checkRecogniser,
+  },
+  speaker: { playTone, say, stopSpeaking },
+  vibrate,
+  pictures: { encodePhoto, encodeFilm, releasePhoto },
+  logbook,
+  settings: { get: () => useSettingsStore.getState().settings, change: changeSettings },
+  isPro: () => useProStore.getState().isPro,
+  notices: { show: (message) => notify(message, 'lasting'), dismiss: dismissNotice },
+  sample: sampleSprint,
+});
+
+export const useSession = <Slice>(select: (state: SessionState) => Slice) =>
+  useStore(session.store, select);
+
+/** The choices for the next rep. */
+export function useSetup(): Settings {
+  const settings = useSettingsStore((state) => state.settings);
+  return { ...settings, ...useSession((state) => state.sample) };
 }
-
-export const cancelSession = () => void dispatch({ type: 'cancel' });

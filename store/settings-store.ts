@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { failureReason } from '@/services/storage/failure-reason';
+import { failureReason } from '@/utils/failure-reason';
 import { readRecord, updateRecord } from '@/services/storage/records';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/types/settings';
 

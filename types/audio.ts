@@ -1,3 +1,5 @@
+import type { TONES } from '@/constants/tones';
+
 /** Mono samples from -1 to 1 at `SAMPLE_RATE`. */
 export type AudioChunk = {
   /** When the first sample reached the microphone, on the timeline that the camera shares. */
@@ -63,4 +65,4 @@ export type VoiceStart = {
 export type VoiceFault =
   'microphone-denied' | 'microphone-unavailable' | 'speech-denied' | 'recogniser-failed';
 
-export type ToneName = 'beep' | 'set' | 'go' | 'warning';
+export type ToneName = keyof typeof TONES;

@@ -11,5 +11,6 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Tutorial: undefined;
   RunDetail: { id: string };
+  Check: { id: string };
   Paywall: undefined;
 };

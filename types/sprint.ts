@@ -33,8 +33,8 @@ export const sprintSchema = z.object({
   travelMs: z.number(),
   /** False for a run that the user keeps out of PBs and averages. */
   countsForRecords: z.boolean(),
+  /** The user set the finish on one of the camera's frames. */
+  finishAdjusted: z.boolean(),
 });
 
 export type Sprint = z.infer<typeof sprintSchema>;
-
-export type SprintDraft = Omit<Sprint, 'photoPath' | 'note' | 'isPbAtSave' | 'deletedAt'>;

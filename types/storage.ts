@@ -1,5 +1,8 @@
 import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage';
 
+import type { Voiceprint } from '@/types/audio';
+import type { Rep } from '@/types/rep';
+
 export type KeyValues = Pick<
   AsyncStorageStatic,
   'getItem' | 'setItem' | 'getAllKeys' | 'multiGet' | 'multiRemove'
@@ -26,3 +29,24 @@ export type Backend = {
 };
 
 export type RecordFault = 'damaged' | 'newer';
+
+/** Every change is committed by one write, so a stop at any moment leaves a whole rep or none. */
+export type Store = {
+  getSprints(): Promise<{ reps: Rep[]; faults: RecordFault[]; sprintsUsed: number }>;
+  /**
+   * Stores a rep with any new pictures, given as temporary uris by name. A known rep keeps its note
+   * and its ordinal, and a deleted one stays deleted. The first save uses a free sprint.
+   */
+  saveSprint(
+    rep: Rep,
+    pictures?: Record<string, string>,
+  ): Promise<{ ordinal: number | null; sprintsUsed: number }>;
+  saveNote(id: string, note: string | null): Promise<void>;
+  deleteSprint(id: string): Promise<void>;
+  getVoiceprints(): Promise<Voiceprint[]>;
+  saveVoiceprints(voiceprints: Voiceprint[]): Promise<void>;
+  /** Removes every rep and photo, readable or not, and the voice. The used quota stays. */
+  clearAll(): Promise<void>;
+  /** Removes the photos that a stop in the middle of a change left behind. */
+  removeStrayPhotos(): Promise<void>;
+};

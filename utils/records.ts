@@ -1,28 +1,26 @@
 import type { Distance } from '@/constants/distances';
-import type { Sprint, SprintDraft } from '@/types/sprint';
+import type { Sprint } from '@/types/sprint';
 
 import { athleteKey } from './athlete';
 import { toHundredths } from './format-time';
 
 export const AVERAGED_RUNS = 5;
 
-type Run = SprintDraft & Partial<Pick<Sprint, 'deletedAt'>>;
-
 export type Standing = { kind: 'pb' } | { kind: 'gap'; bestMs: number } | { kind: 'not-counted' };
 
-export const isCounted = (run: Run) =>
+export const isCounted = (run: Sprint) =>
   run.finishMethod === 'auto' && run.countsForRecords && !run.deletedAt;
 
 /** Stored dates are all in UTC, so they sort as text. */
-export function newestFirst(a: Run, b: Run) {
+export function newestFirst(a: Sprint, b: Sprint) {
   if (a.startedAt === b.startedAt) return a.id < b.id ? 1 : -1;
   return a.startedAt < b.startedAt ? 1 : -1;
 }
 
-export const oldestFirst = (a: Run, b: Run) => newestFirst(b, a);
+export const oldestFirst = (a: Sprint, b: Sprint) => newestFirst(b, a);
 
 /** Times are compared as they are shown, and a tie stays with whoever ran it first. */
-function beats(run: Run, best: Run | null | undefined) {
+function beats(run: Sprint, best: Sprint | null | undefined) {
   if (!best) return true;
   return (toHundredths(run.timeMs) - toHundredths(best.timeMs) || newestFirst(best, run)) < 0;
 }
@@ -42,7 +40,7 @@ export function personalBest(
     .reduce<Sprint | null>((best, run) => (beats(run, best) ? run : best), null);
 }
 
-const eventOf = (run: Run) => `${run.distance} ${athleteKey(run.athlete)}`;
+const eventOf = (run: Sprint) => `${run.distance} ${athleteKey(run.athlete)}`;
 
 /** The current PB of every athlete at every distance, in one pass. */
 export function personalBestIds(sprints: readonly Sprint[]) {
@@ -65,8 +63,8 @@ export function recordBreakingIds(sprints: readonly Sprint[]) {
   return ids;
 }
 
-/** How a draft or a saved run compares with the others. It is never compared with itself. */
-export function standing(run: Run, otherRuns: readonly Sprint[]): Standing {
+/** How a rep compares with the others. It is never compared with itself. */
+export function standing(run: Sprint, otherRuns: readonly Sprint[]): Standing {
   if (!isCounted(run)) return { kind: 'not-counted' };
   const others = otherRuns.filter((other) => other.id !== run.id);
   const best = personalBest(others, run.distance, run.athlete);

@@ -1,6 +1,6 @@
 import { MAX_COUNTDOWN_S } from '@/constants/countdown';
 import type { Settings } from '@/types/settings';
-import type { SprintDraft } from '@/types/sprint';
+import type { Sprint } from '@/types/sprint';
 
 import { formatSeconds, formatWait } from './format-time';
 
@@ -18,16 +18,15 @@ export const describeWait = (seconds: number) =>
 export const walkingWaitS = (startMetres: number) =>
   Math.min(MAX_COUNTDOWN_S, Math.ceil((startMetres / WALKING_M_PER_S + GETTING_SET_S) / 10) * 10);
 
-export function describeStartChoice({
-  startMethod,
-  caller,
-  countdownS,
-  startMetres,
-  lastDistance,
-}: Settings) {
+export const countdownOf = ({ countdownS, startMetres, lastDistance }: Settings) =>
+  countdownS ?? walkingWaitS(startMetres[lastDistance]);
+
+export function describeStartChoice(settings: Settings) {
+  const { startMethod, caller, startMetres, lastDistance } = settings;
   const metres = startMetres[lastDistance];
   const where = metres === 0 ? 'start at the phone' : `start ${metres}\u00A0m away`;
-  if (startMethod === 'countdown') return `${describeWait(countdownS)} countdown, ${where}`;
+  if (startMethod === 'countdown')
+    return `${describeWait(countdownOf(settings))} countdown, ${where}`;
   return `${caller === 'start' ? 'Runner calls' : 'Called at phone'}, ${where}`;
 }
 
@@ -35,7 +34,7 @@ export function describeTravel({
   travelMs,
   startMetres,
   caller,
-}: Pick<SprintDraft, 'travelMs' | 'startMetres' | 'caller'>) {
+}: Pick<Sprint, 'travelMs' | 'startMetres' | 'caller'>) {
   if (travelMs === 0) return 'Start at the phone: nothing added for sound';
   const amount = `${formatSeconds(Math.abs(travelMs))} s`;
   return caller === 'start'

@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { Path } from 'react-native-svg';
 
 import { makeRun } from '@/services/storage/testing/runs';
-import { deleteAllData, saveSprint, useSprintsStore } from '@/store/sprints-store';
+import { deleteAllData, logbook, useSprintsStore } from '@/store/sprints-store';
 
 import { HistoryScreen } from './history-screen';
 import { ProgressScreen } from './progress-screen';
@@ -14,7 +14,10 @@ import { RunDetailScreen } from './run-detail-screen';
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('@/store/pro-store', () => ({ useIsPro: () => true }));
+jest.mock('@/store/pro-store', () => ({
+  useIsPro: () => true,
+  useProStore: { getState: () => ({ isPro: true }) },
+}));
 
 // The chart leaves timers running.
 jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] });
@@ -27,7 +30,7 @@ const twoRuns = () => [makeRun({ timeMs: 12_630 }), makeRun({ timeMs: 12_400 })]
 
 async function open(component, runs = twoRuns()) {
   await deleteAllData();
-  for (const run of runs) await saveSprint(run, null);
+  for (const run of runs) await logbook.put(run);
   render(
     <NavigationContainer>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

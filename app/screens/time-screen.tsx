@@ -1,36 +1,33 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { View } from 'react-native';
 
 import { SprintView } from '@/components/run/sprint-view';
 import { SetupView } from '@/components/setup/setup-view';
-import { useCountdown } from '@/hooks/use-countdown';
-import { useElapsed } from '@/hooks/use-elapsed';
-import { useSamplePlayback } from '@/hooks/use-sample-playback';
-import { useSessionDeadlines } from '@/hooks/use-session-deadlines';
-import { useVoiceStart } from '@/hooks/use-voice-start';
-import { postponeCameraRest } from '@/store/camera-store';
-import { useSessionStore } from '@/store/session-store';
-
-const DOUBLE_TAP_MS = 350;
+import { useMountedSession } from '@/hooks/use-mounted-session';
+import { keepsAwake } from '@/session/state';
+import { session, useSession } from '@/store/session-store';
 
 function noteTouch() {
-  postponeCameraRest();
+  session.noteTouch();
   return false;
 }
 
+/** A browser drops its wake lock whenever the page is hidden, so it is taken again on return. */
+function StayAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
 export function TimeScreen() {
-  const state = useSessionStore((session) => session.state);
-  const steady = useElapsed(DOUBLE_TAP_MS, state);
-  useSessionDeadlines();
-  useVoiceStart();
-  useCountdown();
-  useSamplePlayback();
+  const inSession = useSession(({ state }) => state !== 'idle');
+  const awake = useSession(keepsAwake);
+  useMountedSession();
 
   return (
     <View className="flex-1" onStartShouldSetResponderCapture={noteTouch}>
-      <SetupView covered={state !== 'idle'} />
-      <SprintView />
-      {/* The second half of a double tap must not land on the button that has just appeared. */}
-      {!steady && <View collapsable={false} className="absolute inset-0" />}
+      {awake && <StayAwake />}
+      <SetupView covered={inSession} />
+      {inSession && <SprintView />}
     </View>
   );
 }

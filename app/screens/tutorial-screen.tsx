@@ -11,9 +11,8 @@ import { Screen } from '@/components/ui/screen';
 import { Typography } from '@/components/ui/typography';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useBackPress } from '@/hooks/use-back-press';
-import { requestCameraPermission } from '@/services/camera/camera-permission';
-import { requestMicrophonePermission } from '@/services/microphone/microphone';
-import { finishTutorial } from '@/store/usage-store';
+import { session } from '@/store/session-store';
+import { finishTutorial } from '@/store/tutorial-store';
 
 export function TutorialScreen() {
   const navigation = useAppNavigation();
@@ -33,8 +32,8 @@ export function TutorialScreen() {
   async function askPermissions() {
     setAsking(true);
     // One prompt at a time. Setup explains a refusal or a failure, so neither stops the way there.
-    await requestCameraPermission().catch(() => {});
-    await requestMicrophonePermission().catch(() => {});
+    await session.askForCamera().catch(() => {});
+    await session.askForMicrophone().catch(() => {});
     if (navigation.isFocused()) openSetup();
   }
 

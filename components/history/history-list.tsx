@@ -9,6 +9,7 @@ import { athleteLabel } from '@/utils/athlete';
 import { personalBestIds } from '@/utils/records';
 
 import { DayHeading } from './day-heading';
+import { RepsToCheck } from './reps-to-check';
 import { RunRow } from './run-row';
 import { UnreadableBanner } from './unreadable-banner';
 import { useListedSprints } from './use-listed-sprints';
@@ -30,7 +31,12 @@ export function HistoryList() {
       keyExtractor={(run) => run.id}
       windowSize={5}
       contentContainerClassName="grow px-4 pb-2"
-      ListHeaderComponent={UnreadableBanner}
+      ListHeaderComponent={
+        <>
+          <UnreadableBanner />
+          <RepsToCheck />
+        </>
+      }
       ListEmptyComponent={
         <EmptyState icon="list-outline" message="No sprints yet – time your first one.">
           <Button

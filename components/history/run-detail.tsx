@@ -1,20 +1,31 @@
 import { useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
+import { RepPhoto } from '@/components/result/rep-photo';
 import { Button } from '@/components/ui/button';
-import { deleteSprint, useSprintsStore } from '@/store/sprints-store';
-import type { Sprint } from '@/types/sprint';
+import { session } from '@/store/session-store';
+import { useSprintsStore } from '@/store/sprints-store';
+import type { Rep } from '@/types/rep';
 import { formatSeconds } from '@/utils/format-time';
 import { personalBest } from '@/utils/records';
 
 import { ConfirmDelete } from './confirm-delete';
 import { NoteField } from './note-field';
 import { RunSummary } from './run-summary';
-import { SavedPhoto } from './saved-photo';
 
-export function RunDetail({ run }: { run: Sprint }) {
+const PHOTO_SHARE_OF_HEIGHT = 0.45;
+const NO_PHOTO_HEIGHT = 96;
+
+export function RunDetail({ run }: { run: Rep }) {
   const sprints = useSprintsStore((state) => state.sprints);
   const [confirming, setConfirming] = useState(false);
+  const { height } = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
 
   return (
@@ -27,7 +38,11 @@ export function RunDetail({ run }: { run: Sprint }) {
       >
         <View className="gap-4 px-4 pb-4">
           <RunSummary run={run} best={personalBest(sprints, run.distance, run.athlete)} />
-          <SavedPhoto name={run.photoPath} lineX={run.lineX} />
+          <View
+            style={{ height: run.photoPath ? height * PHOTO_SHARE_OF_HEIGHT : NO_PHOTO_HEIGHT }}
+          >
+            <RepPhoto rep={run} />
+          </View>
           <NoteField run={run} />
           <Button
             label="Delete"
@@ -43,7 +58,7 @@ export function RunDetail({ run }: { run: Sprint }) {
           message={`The ${formatSeconds(run.timeMs)} over ${run.distance}\u00A0m goes for good, with its photo and note.`}
           action="Delete sprint"
           done="Sprint deleted."
-          onDelete={() => deleteSprint(run.id)}
+          onDelete={() => session.discard(run.id)}
           onClose={() => setConfirming(false)}
         />
       )}

@@ -1,6 +1,6 @@
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { shareFile } from '@/services/sharing/share-file';
-import { failureReason } from '@/services/storage/failure-reason';
+import { failureReason } from '@/utils/failure-reason';
 import { notify } from '@/store/notice-store';
 import { useIsPro } from '@/store/pro-store';
 import { useSprintsStore } from '@/store/sprints-store';

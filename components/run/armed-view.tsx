@@ -1,30 +1,27 @@
 import { ScrollView, View } from 'react-native';
 
-import { SceneWarnings } from '@/components/setup/scene-warnings';
+import { LowLightWarning } from '@/components/setup/scene-warnings';
 import { Badge } from '@/components/ui/badge';
-import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
 import { GiantText } from '@/components/ui/giant-text';
 import { Screen } from '@/components/ui/screen';
 import { Typography } from '@/components/ui/typography';
-import { CAMERA_PROBLEMS } from '@/constants/camera-problems';
 import { useBackPress } from '@/hooks/use-back-press';
 import { useSecondsUntil } from '@/hooks/use-now-ns';
-import { useCameraStore } from '@/store/camera-store';
-import { useListeningStore } from '@/store/listening-store';
-import { cancelSession } from '@/store/session-store';
-import { useSetup } from '@/store/setup-store';
-import type { Attempt } from '@/timing/session/attempt';
-import { DISARM_AFTER_NS } from '@/timing/session/session';
+import { session, useSession, useSetup } from '@/store/session-store';
+import { useSprintsStore } from '@/store/sprints-store';
+import { athleteLabel, cleanAthlete } from '@/utils/athlete';
+import { countOf } from '@/utils/count-of';
 import { formatWait } from '@/utils/format-time';
 import { describeStartChoice } from '@/utils/start-wording';
 
 import { CountdownOffer } from './countdown-offer';
 import { ListeningIndicator } from './listening-indicator';
-import { OfferCard } from './offer-card';
+import { ObstacleBanner, useObstacle } from './obstacle-banner';
 
-function DisarmBadge({ armedNs }: { armedNs: number }) {
-  return <Badge label={`Disarms in ${formatWait(useSecondsUntil(armedNs + DISARM_AFTER_NS))}`} />;
+function DisarmBadge({ disarmNs }: { disarmNs: number }) {
+  return <Badge label={`Disarms in ${formatWait(useSecondsUntil(disarmNs))}`} />;
 }
 
 function Countdown({ endsNs }: { endsNs: number }) {
@@ -39,59 +36,70 @@ function Countdown({ endsNs }: { endsNs: number }) {
   );
 }
 
-function StartPrompt({ attempt }: { attempt: Attempt }) {
+function StartPrompt() {
   const setup = useSetup();
-  const voiceFault = useListeningStore((state) => state.fault);
-  const cameraProblem = useCameraStore((state) => state.problem);
+  const fault = useSession((state) => state.microphone.fault);
+  const countdown = useSession((state) => state.countdown);
+  const obstacle = useObstacle();
 
-  if (cameraProblem) {
+  if (countdown?.endsNs) return <Countdown endsNs={countdown.endsNs} />;
+  if (obstacle) return <ObstacleBanner obstacle={obstacle} />;
+  if (countdown) {
     return (
-      <Banner
-        title={CAMERA_PROBLEMS[cameraProblem].title}
-        detail="Do not start yet. Trying again…"
-      />
+      <Typography role="alert" variant="subheading" className="text-center">
+        Waiting for the camera…
+      </Typography>
     );
   }
-  if (attempt.countdownEndsNs === null && (voiceFault || setup.startMethod === 'countdown')) {
-    return <CountdownOffer fault={voiceFault} startMetres={attempt.setup.startMetres} />;
+  if (fault || setup.startMethod === 'countdown') {
+    return <CountdownOffer fault={fault} startMetres={setup.startMetres[setup.lastDistance]} />;
   }
   return (
     <>
-      {attempt.countdownEndsNs === null ? (
-        <>
-          <GiantText maxSize={88}>Say START</GiantText>
-          <ListeningIndicator />
-          <Typography className="text-center">
-            Shout it towards the phone, and go as the word ends, not on the beep.
-          </Typography>
-        </>
-      ) : (
-        <Countdown endsNs={attempt.countdownEndsNs} />
-      )}
-      {!voiceFault && (
-        <Typography tone="soft" className="text-center">
-          {describeStartChoice(setup)}
-        </Typography>
-      )}
+      <GiantText maxSize={88}>Say START</GiantText>
+      <ListeningIndicator />
+      <Typography className="text-center">
+        Shout it towards the phone, and go as the word ends, not on the beep.
+      </Typography>
+      <Typography tone="soft" className="text-center">
+        {describeStartChoice(setup)}
+      </Typography>
     </>
   );
 }
 
-export function ArmedView({ attempt }: { attempt: Attempt }) {
-  useBackPress(cancelSession);
+export function ArmedView() {
+  const { lastDistance, lastAthlete } = useSetup();
+  const disarmNs = useSession(({ countdown, disarmNs }) => (countdown ? null : disarmNs));
+  const toCheck = useSprintsStore((state) => state.toCheck);
+  useBackPress(session.end);
   return (
     <Screen
-      title={`${attempt.setup.distance} m`}
-      accessory={attempt.countdownEndsNs === null && <DisarmBadge armedNs={attempt.armedNs} />}
+      title={`${lastDistance} m`}
+      accessory={disarmNs !== null && <DisarmBadge disarmNs={disarmNs} />}
     >
       <ScrollView tabIndex={0} contentContainerClassName="grow gap-2 px-4">
-        <OfferCard />
-        <SceneWarnings />
+        <LowLightWarning />
         <View className="grow justify-center gap-3">
-          <StartPrompt attempt={attempt} />
+          <Typography
+            variant="title"
+            numberOfLines={2}
+            className="text-center"
+            testID="next-athlete"
+          >
+            {athleteLabel(cleanAthlete(lastAthlete ?? ''))}
+          </Typography>
+          <StartPrompt />
         </View>
+        {toCheck.length > 0 && disarmNs !== null && (
+          <Chip
+            icon="warning"
+            label={`${countOf(toCheck.length, 'rep')} to check`}
+            onPress={() => session.show(toCheck[0].id)}
+          />
+        )}
       </ScrollView>
-      <Button label="Cancel" variant="quiet" onPress={cancelSession} className="m-4" />
+      <Button label="Cancel" variant="quiet" onPress={session.end} className="m-4" />
     </Screen>
   );
 }

@@ -5,8 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Typography } from '@/components/ui/typography';
 import { DEFAULT_COUNTDOWN_S } from '@/constants/countdown';
-import { startCountdown } from '@/store/arming';
-import { retryListening } from '@/store/listening-store';
+import { session } from '@/store/session-store';
 import type { VoiceFault } from '@/types/audio';
 import { describeWait, walkingWaitS } from '@/utils/start-wording';
 
@@ -19,7 +18,7 @@ const REASONS: Record<VoiceFault, string> = {
 
 function Remedy({ fault }: { fault: VoiceFault }) {
   if (fault === 'recogniser-failed')
-    return <Button label="Try voice again" variant="quiet" onPress={retryListening} />;
+    return <Button label="Try voice again" variant="quiet" onPress={session.retryListening} />;
   if (fault !== 'microphone-denied' && fault !== 'speech-denied') return null;
   return <Button label="Open Settings" variant="quiet" onPress={openSystemSettings} />;
 }
@@ -45,11 +44,11 @@ export function CountdownOffer({
       </Typography>
       <Button
         label={`Start ${describeWait(DEFAULT_COUNTDOWN_S)} countdown`}
-        onPress={() => startCountdown(DEFAULT_COUNTDOWN_S)}
+        onPress={() => session.startCountdown(DEFAULT_COUNTDOWN_S)}
       />
       <Button
         label={`Walk to the start: go in ${describeWait(walkS)}`}
-        onPress={() => startCountdown(walkS)}
+        onPress={() => session.startCountdown(walkS)}
       />
     </View>
   );

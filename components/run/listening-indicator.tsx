@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/typography';
-import { useListeningStore } from '@/store/listening-store';
+import { useSession } from '@/store/session-store';
 
 const BAR_SHARES = [0.2, 0.45, 0.7, 1, 0.6, 0.85, 0.4, 0.55, 0.2];
 const QUIET_HEIGHT = 22;
@@ -10,7 +10,7 @@ const LOUD_HEIGHT = 56;
 const BAR_WIDTH = 8;
 
 export function ListeningIndicator() {
-  const { open, level } = useListeningStore();
+  const { open, level } = useSession((state) => state.microphone);
   const tallest = QUIET_HEIGHT + level * (LOUD_HEIGHT - QUIET_HEIGHT);
   return (
     <View className="items-center gap-2">

@@ -1,8 +1,6 @@
-import { clsx } from 'clsx';
-import { View } from 'react-native';
-
 import { Card } from '@/components/ui/card';
 import { Segmented } from '@/components/ui/segmented';
+import { Toggle } from '@/components/ui/toggle';
 import { Typography } from '@/components/ui/typography';
 import { changeSettings, useSettingsStore } from '@/store/settings-store';
 import type { Sensitivity } from '@/types/camera';
@@ -22,17 +20,8 @@ const ADVICE: Record<Sensitivity, string> = {
   high: 'For dim light or a distant lane, if the clock misses the runner.',
 };
 
-/** Only a picture: the whole row is the switch, which gives a thumb more to hit. */
-function Toggle({ on }: { on: boolean }) {
-  return (
-    <View className={clsx('h-7 w-12 rounded-full p-1', on ? 'items-end bg-accent' : 'bg-hairline')}>
-      <View className={clsx('size-5 rounded-full', on ? 'bg-ink' : 'bg-ink-soft')} />
-    </View>
-  );
-}
-
 export function TimingSettings() {
-  const { beep, sensitivity } = useSettingsStore((state) => state.settings);
+  const { beep, announce, sensitivity } = useSettingsStore((state) => state.settings);
   return (
     <SettingsGroup title="Timing">
       <SettingsRow
@@ -43,6 +32,15 @@ export function TimingSettings() {
         onPress={() => changeSettings({ beep: !beep })}
       >
         <Toggle on={beep} />
+      </SettingsRow>
+      <SettingsRow
+        role="switch"
+        aria-checked={announce}
+        icon="chatbubble-outline"
+        label="Say the time"
+        onPress={() => changeSettings({ announce: !announce })}
+      >
+        <Toggle on={announce} />
       </SettingsRow>
       <Card className="gap-2">
         <Typography variant="label">Detection sensitivity</Typography>

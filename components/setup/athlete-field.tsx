@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { TextField } from '@/components/ui/text-field';
+import { Typography } from '@/components/ui/typography';
 import { useSprintsStore } from '@/store/sprints-store';
 import { athleteKey, athleteLabel, squadOf } from '@/utils/athlete';
 import { limitAthlete } from '@/utils/text-limits';
@@ -28,8 +29,8 @@ export function AthleteField({ value, onChange, inSheet }: AthleteProps & { inSh
   );
 }
 
-export function RecentAthletes({ value, onChange }: AthleteProps) {
-  const squad = squadOf(useSprintsStore((state) => state.sprints));
+export function RecentAthletes({ value, onChange, label }: AthleteProps & { label?: string }) {
+  const squad = squadOf(useSprintsStore((state) => state.reps).filter((rep) => !rep.sample));
   const scroller = useRef<ScrollView>(null);
   if (squad.length === 0) return null;
   return (
@@ -39,8 +40,13 @@ export function RecentAthletes({ value, onChange }: AthleteProps) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="shrink-0 grow-0"
-      contentContainerClassName="gap-2"
+      contentContainerClassName="items-center gap-2"
     >
+      {label && (
+        <Typography variant="label" tone="soft">
+          {label}
+        </Typography>
+      )}
       {[null, ...squad].map((athlete) => {
         const chosen = athleteKey(athlete) === athleteKey(value);
         return (
@@ -51,7 +57,12 @@ export function RecentAthletes({ value, onChange }: AthleteProps) {
               chosen && scroller.current?.scrollTo({ x: layout.x - LEAD_IN, animated: false })
             }
           >
-            <Chip label={athleteLabel(athlete)} chosen={chosen} onPress={() => onChange(athlete)} />
+            <Chip
+              spokenLabel={label && `${label}: ${athleteLabel(athlete)}`}
+              label={athleteLabel(athlete)}
+              chosen={chosen}
+              onPress={() => onChange(athlete)}
+            />
           </View>
         );
       })}

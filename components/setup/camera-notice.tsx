@@ -4,8 +4,9 @@ import { Button } from '@/components/ui/button';
 import { Typography } from '@/components/ui/typography';
 import { CAMERA_PROBLEMS } from '@/constants/camera-problems';
 import { openSettings } from '@/services/system-settings';
-import { askForCamera, retryCamera, wakeCamera, type CameraBlock } from '@/store/camera-store';
+import type { CameraBlock } from '@/session/state';
 import { notify } from '@/store/notice-store';
+import { session } from '@/store/session-store';
 
 export function openSystemSettings() {
   openSettings().catch((error: Error) => notify(error.message, 'error'));
@@ -18,19 +19,19 @@ function noticeFor(block: CameraBlock) {
         title: 'The camera stops the clock',
         advice: 'It watches the finish line. No picture leaves this device.',
         label: 'Allow camera',
-        onPress: askForCamera,
+        onPress: session.askForCamera,
       };
     case 'resting':
       return {
         title: 'Camera paused',
         advice: 'This keeps the phone cool.',
         label: 'Resume',
-        onPress: wakeCamera,
+        onPress: session.wakeCamera,
       };
     case 'denied':
       return { ...CAMERA_PROBLEMS.denied, label: 'Open Settings', onPress: openSystemSettings };
     default:
-      return { ...CAMERA_PROBLEMS[block], label: 'Try again', onPress: retryCamera };
+      return { ...CAMERA_PROBLEMS[block], label: 'Try again', onPress: session.wakeCamera };
   }
 }
 

@@ -1,46 +1,32 @@
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
 import { Badge } from '@/components/ui/badge';
 import { Chip } from '@/components/ui/chip';
-import { useCameraPower } from '@/hooks/use-camera-power';
-import { useElapsed } from '@/hooks/use-elapsed';
 import { useSize } from '@/hooks/use-size';
 import { CameraFeed } from '@/services/camera/camera-feed';
-import { handleCameraProblem, handleFrameEvent } from '@/store/camera-events';
-import { useCameraBlock, useCameraStore } from '@/store/camera-store';
-import { useSessionStore } from '@/store/session-store';
-import {
-  placeLine,
-  setLineTest,
-  useCaptureSource,
-  useSetup,
-  useSetupStore,
-} from '@/store/setup-store';
+import { cameraBlock, captureSource, watchRequest } from '@/session/state';
+import { session, useSession, useSetup } from '@/store/session-store';
 import type { Size } from '@/utils/line-geometry';
 
 import { CameraNotice } from './camera-notice';
 import { FinishLineControl } from './finish-line-control';
 
-/** The tap on Ready shakes the phone and shades the lens, which must not be what is locked in. */
-const SETTLE_MS = 1500;
-
 function Feed() {
-  const active = useCameraPower();
-  const source = useCaptureSource();
-  const { lastLineX: lineX, sensitivity } = useSetup();
-  const placement = useSetupStore((state) => state.placement);
-  const testing = useSetupStore((state) => state.lineTest === 'waiting');
-  const timing = useSessionStore(({ attempt }) => attempt?.watching ?? false);
-  const settled = useElapsed(SETTLE_MS, timing);
+  const setup = useSetup();
+  const source = useSession(captureSource);
+  const active = useSession(({ camera }) => camera.active);
+  const locked = useSession(({ camera }) => camera.locked);
+  const request = useSession(useShallow((state) => watchRequest(state, setup)));
   return (
     <View style={StyleSheet.absoluteFill}>
       <CameraFeed
         source={source}
         active={active}
-        request={{ lineX, sensitivity, placement, watching: timing || testing }}
-        locked={timing && settled}
-        onEvent={handleFrameEvent}
-        onFault={handleCameraProblem}
+        request={request}
+        locked={locked}
+        onEvent={session.reportFrames}
+        onFault={session.reportCameraFault}
       />
     </View>
   );
@@ -48,10 +34,10 @@ function Feed() {
 
 function Overlay({ view }: { view: Size }) {
   const { lastLineX } = useSetup();
-  const width = useCameraStore(({ status }) => status?.width);
-  const height = useCameraStore(({ status }) => status?.height);
-  const fps = useCameraStore(({ status }) => status && Math.round(status.fps));
-  const testing = useSetupStore((state) => state.lineTest !== null);
+  const width = useSession(({ camera }) => camera.status?.width);
+  const height = useSession(({ camera }) => camera.status?.height);
+  const fps = useSession(({ camera: { status } }) => status && Math.round(status.fps));
+  const testing = useSession((state) => state.lineTest !== null);
   if (!width || !height) return null;
 
   return (
@@ -60,7 +46,7 @@ function Overlay({ view }: { view: Size }) {
         lineX={lastLineX}
         frame={{ width, height }}
         view={view}
-        onPlace={placeLine}
+        onPlace={session.placeLine}
       />
       <View className="pointer-events-none absolute left-2 top-2">
         <Badge label={`${fps} fps`} />
@@ -70,7 +56,7 @@ function Overlay({ view }: { view: Size }) {
           icon="walk"
           label={testing ? 'Stop the test' : 'Test the line'}
           chosen={testing}
-          onPress={() => setLineTest(testing ? null : 'waiting')}
+          onPress={testing ? session.closeLineTest : session.startLineTest}
         />
       </View>
     </>
@@ -80,7 +66,7 @@ function Overlay({ view }: { view: Size }) {
 /** Stays mounted while it is covered, so that one stream lasts from Setup to Result. */
 export function CameraPreview({ covered }: { covered: boolean }) {
   const [view, measure] = useSize();
-  const block = useCameraBlock();
+  const block = useSession(cameraBlock);
   return (
     <View onLayout={measure} className="min-h-[168px] grow overflow-hidden rounded-card bg-surface">
       <Feed />

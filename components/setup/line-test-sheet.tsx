@@ -1,30 +1,27 @@
 import { View } from 'react-native';
 
-import { CrossingPhoto } from '@/components/result/crossing-photo';
 import { Button } from '@/components/ui/button';
+import { FinishPhoto } from '@/components/ui/finish-photo';
 import { Sheet } from '@/components/ui/sheet';
 import { Typography } from '@/components/ui/typography';
-import { releasePhotos } from '@/store/crossing-photos';
-import { setLineTest, useSetup, useSetupStore } from '@/store/setup-store';
+import { session, useSession, useSetup } from '@/store/session-store';
 
-function close(next: 'waiting' | null) {
-  setLineTest(next);
-  releasePhotos();
-}
+const HEADINGS = { left: 'right to left', right: 'left to right' };
 
 export function LineTestSheet() {
-  const lineTest = useSetupStore((state) => state.lineTest);
+  const lineTest = useSession((state) => state.lineTest);
   const { lastLineX } = useSetup();
-  if (lineTest === null || lineTest === 'waiting') return null;
+  if (lineTest?.phase !== 'crossed') return null;
   return (
-    <Sheet title="The clock would stop here" onClose={() => close(null)}>
+    <Sheet title="The clock would stop here" onClose={session.closeLineTest}>
       <View className="h-[300px]">
-        <CrossingPhoto crossing={lineTest} lineX={lastLineX} />
+        {lineTest.photoUri && <FinishPhoto uri={lineTest.photoUri} lineX={lastLineX} />}
       </View>
       <Typography tone="soft">
-        Your torso should be on the line. Nothing was saved or counted.
+        Your torso should be on the line. Sprints are expected from {HEADINGS[lineTest.direction]}:
+        if you run the other way, test again that way. Nothing was saved or counted.
       </Typography>
-      <Button label="Test again" variant="quiet" onPress={() => close('waiting')} />
+      <Button label="Test again" variant="quiet" onPress={session.startLineTest} />
     </Sheet>
   );
 }

@@ -1,18 +1,18 @@
 import { Banner } from '@/components/ui/banner';
-import { useCameraStore } from '@/store/camera-store';
-import { useSetupStore } from '@/store/setup-store';
+import { useSession } from '@/store/session-store';
+
+export function LowLightWarning() {
+  const dark = useSession(({ camera }) => camera.delivering && camera.status?.lowLight);
+  if (!dark) return null;
+  return <Banner title="Low light" detail="The finish may be missed. Find a brighter spot." />;
+}
 
 export function SceneWarnings() {
-  const moved = useSetupStore((state) => state.line === 'moved');
-  const dark = useCameraStore(
-    ({ status, deliveredNs }) => deliveredNs !== null && status?.lowLight,
-  );
+  const moved = useSession((state) => state.line === 'moved');
   return (
     <>
       {moved && <Banner title="Camera moved – re-place the line" />}
-      {dark && (
-        <Banner title="Low light" detail="The finish may be missed. Find a brighter spot." />
-      )}
+      <LowLightWarning />
     </>
   );
 }

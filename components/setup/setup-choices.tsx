@@ -5,23 +5,23 @@ import { Chip } from '@/components/ui/chip';
 import { DistancePicker } from '@/components/ui/distance-picker';
 import { SelectButton } from '@/components/ui/select-button';
 import { sampleSprint } from '@/services/sample/sample-sprint';
-import { changeSetup, chooseSample, useCaptureSource, useSetup } from '@/store/setup-store';
+import { session, useSession, useSetup } from '@/store/session-store';
 import { describeStartChoice } from '@/utils/start-wording';
 
 import { AthleteField, RecentAthletes } from './athlete-field';
 import { StartOptionsSheet } from './start-options-sheet';
 
-const changeAthlete = (lastAthlete: string | null) => changeSetup({ lastAthlete });
+const changeAthlete = (lastAthlete: string | null) => session.changeSetup({ lastAthlete });
 
 export function SetupChoices() {
   const setup = useSetup();
-  const onSample = useCaptureSource() === 'sample';
+  const onSample = useSession((state) => state.sample !== null);
   const [choosingStart, setChoosingStart] = useState(false);
   return (
     <>
       <DistancePicker
         value={setup.lastDistance}
-        onChange={(lastDistance) => changeSetup({ lastDistance })}
+        onChange={(lastDistance) => session.changeSetup({ lastDistance })}
       />
       <View className="flex-row flex-wrap gap-2">
         <View className="min-w-[7rem] flex-1">
@@ -39,7 +39,7 @@ export function SetupChoices() {
         <Chip
           icon={onSample ? 'videocam' : 'play'}
           label={onSample ? 'Use my camera' : 'Try a sample sprint'}
-          onPress={() => chooseSample(!onSample)}
+          onPress={() => session.chooseSample(!onSample)}
         />
       )}
       {choosingStart && <StartOptionsSheet onClose={() => setChoosingStart(false)} />}

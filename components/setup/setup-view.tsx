@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
-import { OfferCard } from '@/components/run/offer-card';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useFreeSprintsLeft } from '@/store/pro-store';
-import { useSetup } from '@/store/setup-store';
+import { useSetup } from '@/store/session-store';
 import { countOf } from '@/utils/count-of';
 
 import { CameraPreview } from './camera-preview';
@@ -46,7 +45,6 @@ export function SetupView({ covered }: { covered: boolean }) {
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow gap-2 px-4"
           >
-            {!covered && <OfferCard />}
             {!covered && <SceneWarnings />}
             <CameraPreview covered={covered} />
             {!covered && <SetupChoices />}

@@ -7,7 +7,7 @@ import { TextField } from '@/components/ui/text-field';
 import { Typography } from '@/components/ui/typography';
 import { DEFAULT_COUNTDOWN_S, MAX_COUNTDOWN_S } from '@/constants/countdown';
 import { MAX_START_METRES, PRESET_START_METRES } from '@/constants/distances';
-import { changeSetup, useSetup } from '@/store/setup-store';
+import { session, useSetup } from '@/store/session-store';
 import { typedMetresSchema } from '@/utils/start-metres';
 import { describeWait } from '@/utils/start-wording';
 
@@ -18,9 +18,10 @@ const METHODS = [
   { value: 'countdown', label: 'Countdown' },
 ] as const;
 
-const WAITS = [DEFAULT_COUNTDOWN_S, 30, 60, 120, MAX_COUNTDOWN_S].map((value) => ({
+const WALK = 0;
+const WAITS = [WALK, DEFAULT_COUNTDOWN_S, 30, 60, 120, MAX_COUNTDOWN_S].map((value) => ({
   value,
-  label: describeWait(value),
+  label: value === WALK ? 'Walk' : describeWait(value),
 }));
 
 function StartMetresField() {
@@ -32,7 +33,7 @@ function StartMetresField() {
     setTyped(text);
     // Typing 450 passes through 45, which must not be what stays.
     const metres = typedMetresSchema.safeParse(text).data ?? opening;
-    changeSetup({ startMetres: { ...startMetres, [lastDistance]: metres } });
+    session.changeSetup({ startMetres: { ...startMetres, [lastDistance]: metres } });
   }
 
   const valid = typedMetresSchema.safeParse(typed).success;
@@ -63,18 +64,20 @@ export function StartOptionsSheet({ onClose }: { onClose(): void }) {
         label="Start by"
         options={METHODS}
         value={setup.startMethod}
-        onChange={(startMethod) => changeSetup({ startMethod })}
+        onChange={(startMethod) => session.changeSetup({ startMethod })}
       />
       {setup.startMethod === 'voice' ? (
-        <CallerPicker value={setup.caller} onChange={(caller) => changeSetup({ caller })} />
+        <CallerPicker value={setup.caller} onChange={(caller) => session.changeSetup({ caller })} />
       ) : (
         <View className="gap-1.5">
           <Typography variant="label">Wait after Ready</Typography>
           <Segmented
             label="Wait after Ready"
             options={WAITS}
-            value={setup.countdownS}
-            onChange={(countdownS) => changeSetup({ countdownS })}
+            value={setup.countdownS ?? WALK}
+            onChange={(countdownS) =>
+              session.changeSetup({ countdownS: countdownS === WALK ? null : countdownS })
+            }
           />
           <Typography tone="soft">
             A low tone says set and a high one go. Turn the volume up. The sound’s travel is taken

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { storedHistory } from '@/services/storage/testing/runs';
-import type { Sprint } from '@/types/sprint';
+import type { Rep } from '@/types/rep';
 
 type Extras = { pro?: boolean; texts?: Record<string, string> };
 
 /** Gives the browser a history, with a small JPEG for each photo, before the app first opens. */
-export async function storeRuns(page: Page, runs: Sprint[], { pro, texts }: Extras = {}) {
+export async function storeRuns(page: Page, runs: Rep[], { pro, texts }: Extras = {}) {
   await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
   await page.unroute('**/blank');

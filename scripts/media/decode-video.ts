@@ -4,10 +4,12 @@ import { createInterface } from 'node:readline';
 import type { Frame } from '@/types/camera';
 import { packedFrame, packedSize } from '@/utils/packed-frame';
 
-import { asLocalFile, runFfmpeg } from './ffmpeg';
+import { inputFrom, runFfmpeg } from './ffmpeg';
 import { readBlocks } from './read-blocks';
 
 const FRAME_LOG = /showinfo.* pts: *(-?\d+) .* s:(\d+)x(\d+) /;
+/** ffmpeg decodes what there is of such a file, and exits 0. */
+const CUT_SHORT_LOG = /partial file|ended prematurely/i;
 const NS_PER_TICK = 1000;
 
 async function nextFrameInfo(lines: AsyncIterator<string[]>) {
@@ -19,12 +21,17 @@ async function nextFrameInfo(lines: AsyncIterator<string[]>) {
 }
 
 /** Yields upright frames with the file's own timestamps. As with a camera, each replaces the last. */
-export async function* decodeVideo(file: string): AsyncGenerator<Frame> {
+export async function* decodeVideo(file: string, startS?: number): AsyncGenerator<Frame> {
   // Raw video carries no timestamps, so they are read from the log, one line a frame.
   const filter = 'scale=out_range=tv,format=yuv420p,settb=AVTB,showinfo=checksum=0';
   const output = ['-an', '-vf', filter, '-fps_mode', 'passthrough', '-f', 'rawvideo', '-'];
-  const { ffmpeg, succeeded } = runFfmpeg(['-i', asLocalFile(file), ...output]);
-  const lines = on(createInterface(ffmpeg.stderr), 'line', { close: ['close'] });
+  const { ffmpeg, succeeded } = runFfmpeg([...inputFrom(file, startS), ...output]);
+  let cutShort = false;
+  const log = createInterface(ffmpeg.stderr).on(
+    'line',
+    (line) => (cutShort ||= CUT_SHORT_LOG.test(line)),
+  );
+  const lines = on(log, 'line', { close: ['close'] });
   try {
     let info = await nextFrameInfo(lines);
     if (!info) throw new Error(`Cannot decode the picture in ${file}.`);
@@ -34,6 +41,7 @@ export async function* decodeVideo(file: string): AsyncGenerator<Frame> {
       yield packedFrame(pixels, { timestampNs: info.timestampNs, width, height, fullRange: false });
       info = await nextFrameInfo(lines);
     }
+    if (cutShort) throw new Error(`${file} is cut short. Copy the recording again.`);
     if (!(await succeeded)) throw new Error(`Cannot decode the picture in ${file}.`);
   } finally {
     ffmpeg.kill('SIGKILL');

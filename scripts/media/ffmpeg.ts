@@ -5,6 +5,7 @@ import which from 'which';
 import { z } from 'zod';
 
 const probeSchema = z.object({
+  format: z.object({ start_time: z.coerce.number().default(0) }),
   streams: z.array(
     z.object({ codec_type: z.string(), disposition: z.object({ attached_pic: z.number() }) }),
   ),
@@ -17,7 +18,7 @@ function locate(tool: 'ffmpeg' | 'ffprobe'): string {
 }
 
 /** The prefix keeps a name with a colon or a leading dash from being read as a URL or a flag. */
-export const asLocalFile = (file: string) => `file:${resolve(file)}`;
+const asLocalFile = (file: string) => `file:${resolve(file)}`;
 
 export function runFfmpeg(args: string[]) {
   const ffmpeg = spawn(locate('ffmpeg'), ['-hide_banner', '-nostats', '-nostdin', ...args]);
@@ -26,17 +27,24 @@ export function runFfmpeg(args: string[]) {
   return { ffmpeg, succeeded: once(ffmpeg, 'exit').then(([code]) => code === 0) };
 }
 
-export function probe(file: string): { hasVideo: boolean; hasAudio: boolean } {
-  const args = ['-v', 'error', '-show_streams', '-of', 'json', asLocalFile(file)];
+/** `startS` is the file's first moment, from which both its picture and its sound are counted. */
+export function probe(file: string): { hasVideo: boolean; hasAudio: boolean; startS: number } {
+  const args = ['-v', 'error', '-show_streams', '-show_format', '-of', 'json', asLocalFile(file)];
   const { status, stdout, stderr } = spawnSync(locate('ffprobe'), args, { encoding: 'utf8' });
   if (status !== 0) throw new Error(`Cannot read ${file}: ${stderr.trim().split(': ').at(-1)}`);
 
+  const { streams, format } = probeSchema.parse(JSON.parse(stdout));
   // Cover art in a sound file counts as a video stream.
-  const kinds = probeSchema
-    .parse(JSON.parse(stdout))
-    .streams.filter((stream) => !stream.disposition.attached_pic)
+  const kinds = streams
+    .filter((stream) => !stream.disposition.attached_pic)
     .map((stream) => stream.codec_type);
   const found = { hasVideo: kinds.includes('video'), hasAudio: kinds.includes('audio') };
   if (!found.hasVideo && !found.hasAudio) throw new Error(`${file} has neither picture nor sound.`);
-  return found;
+  return { ...found, startS: format.start_time };
 }
+
+/** Left to itself, ffmpeg counts an MPEG-TS stream that is read alone from that stream's own zero. */
+export const inputFrom = (file: string, startS?: number) => [
+  ...(startS === undefined ? [] : ['-copyts', '-itsoffset', String(-startS)]),
+  ...['-i', asLocalFile(file)],
+];

@@ -1,37 +1,48 @@
 import { NS_PER_S } from '@/constants/time';
-import { judge } from '@/timing/session/outcome';
-import type { SessionState } from '@/timing/session/session';
+import { isMisfit } from '@/timing/session/fit';
+import { otherTimes, shownPairing } from '@/timing/session/rep';
+import { isConfirmed, startNsOf, type Course } from '@/timing/session/start';
+import type { Doubt, Pairing, Rep, Start } from '@/types/rep';
 import { formatSeconds } from '@/utils/format-time';
 
-const toSeconds = (ns?: number | null) => (ns === undefined || ns === null ? null : ns / NS_PER_S);
+import type { Replayed } from './replay-file';
 
-/** What Result would show, or else the card for an unconfirmed START. */
-export const shownOutcome = ({ outcome, offer }: SessionState) =>
-  outcome?.crossing ? outcome : ((offer && judge(offer)) ?? outcome);
+const moment = (seconds: number | null) => (seconds === null ? 'none' : `${seconds.toFixed(3)} s`);
 
-export function toReport(session: SessionState) {
-  const outcome = shownOutcome(session);
-  const cues = session.attempt?.cues ?? [];
-  const cue = outcome?.cue ?? cues.at(-1);
-  const doubts = outcome?.doubts ?? (cues.length > 1 ? ['several-starts'] : []);
+const momentsOf = ({ start, crossing }: Partial<Pairing>, course: Course) => ({
+  startS: start ? startNsOf(start, course) / NS_PER_S : null,
+  finishS: crossing ? crossing.atNs / NS_PER_S : null,
+});
+
+const pairingOf = (rep: Rep): Partial<Pairing> => (rep.evidence ? shownPairing(rep.evidence) : {});
+
+/** The first rep that fits its distance, or else the first that has a finish. */
+export const mainRep = ({ reps }: Replayed) =>
+  reps.find(({ doubts }) => !isMisfit(doubts)) ?? reps.at(0);
+
+/** What can be said against a start that no finish followed. */
+function doubtOfStart(starts: Start[]): Doubt | null {
+  const confirmed = starts.filter(isConfirmed);
+  if (confirmed.length === 0) return starts.length > 0 ? 'start-unconfirmed' : null;
+  if (confirmed.length > 1) return 'several-starts';
+  return confirmed[0].unclear ? 'start-unclear' : null;
+}
+
+export function toReport(replayed: Replayed) {
+  const { starts, settings } = replayed;
+  const rep = mainRep(replayed);
+  const pairing = rep ? pairingOf(rep) : { start: starts.findLast(isConfirmed) };
+  const { lastDistance: distance, caller, startMetres } = settings;
   return {
-    wordEndS: toSeconds(cue?.kind === 'word' ? cue.atNs : null),
-    startS: toSeconds(outcome?.startNs ?? session.startMonotonicNs),
-    finishS: toSeconds(outcome?.crossing?.timestampNs),
-    timeMs: outcome?.crossing ? outcome.timeMs : null,
-    doubt: doubts.at(0) ?? null,
+    wordEndS: pairing.start?.kind === 'word' ? pairing.start.atNs / NS_PER_S : null,
+    ...momentsOf(pairing, { distance, caller, startMetres: startMetres[distance] }),
+    timeMs: rep?.timeMs ?? null,
+    doubt: rep ? (rep.doubts.at(0) ?? null) : doubtOfStart(starts),
   };
 }
 
-export function formatReport({
-  wordEndS,
-  startS,
-  finishS,
-  timeMs,
-  doubt,
-}: ReturnType<typeof toReport>) {
-  const moment = (seconds: number | null) =>
-    seconds === null ? 'none' : `${seconds.toFixed(3)} s`;
+export function formatReport(report: ReturnType<typeof toReport>) {
+  const { wordEndS, startS, finishS, timeMs, doubt } = report;
   return [
     `Word end  ${moment(wordEndS)}`,
     `Start     ${moment(startS)}`,
@@ -39,4 +50,36 @@ export function formatReport({
     `Time      ${timeMs === null ? 'none' : `${formatSeconds(timeMs)} s`}`,
     `Doubt     ${doubt ?? 'none'}`,
   ].join('\n');
+}
+
+export const toSessionReport = ({ reps }: Replayed) =>
+  reps.map((rep) => ({
+    ...momentsOf(pairingOf(rep), rep),
+    timeMs: rep.timeMs,
+    doubt: rep.doubts.at(0) ?? null,
+    counted: rep.status === 'saved',
+    others: otherTimes(rep).map((other) => momentsOf(other, rep)),
+  }));
+
+export type RepReport = ReturnType<typeof toSessionReport>[number];
+
+export function formatSession(reports: RepReport[]) {
+  if (reports.length === 0) return 'No rep was timed.';
+  const rows = reports.map(({ startS, finishS, timeMs, doubt, counted, others }, index) => [
+    ...[String(index + 1), moment(startS), moment(finishS), formatSeconds(timeMs)],
+    ...[counted ? 'yes' : 'to check', doubt ?? 'none'],
+    others
+      .map((other) => formatSeconds(1000 * (Number(other.finishS) - Number(other.startS))))
+      .join(', '),
+  ]);
+  const table = [['Rep', 'Start', 'Finish', 'Time', 'Counted', 'Doubt', 'Other times'], ...rows];
+  const widthOf = (column: number) => Math.max(...table.map((row) => row[column].length));
+  return table
+    .map((row) =>
+      row
+        .map((cell, column) => cell.padEnd(widthOf(column)))
+        .join('  ')
+        .trimEnd(),
+    )
+    .join('\n');
 }

@@ -8,10 +8,10 @@ async function* nothing(): AsyncGenerator<never> {}
 /** A file's frames and sound in one stream, in the order in which a phone would receive them. */
 export async function* readTimeline(
   file: string,
-  wanted: { video: boolean; audio: boolean },
+  wanted: { video: boolean; audio: boolean; startS?: number },
 ): AsyncGenerator<Frame | AudioChunk> {
-  const frames = wanted.video ? decodeVideo(file) : nothing();
-  const chunks = wanted.audio ? decodeAudio(file) : nothing();
+  const frames = wanted.video ? decodeVideo(file, wanted.startS) : nothing();
+  const chunks = wanted.audio ? decodeAudio(file, wanted.startS) : nothing();
   try {
     let [frame, chunk] = await Promise.all([frames.next(), chunks.next()]);
     while (!frame.done || !chunk.done) {

@@ -12,10 +12,10 @@ import {
 
 import type { FrameEvent } from '@/timing/frame-pipeline';
 import type { CameraFault } from '@/types/camera';
-import type { CameraFeedProps } from '@/types/capture';
 import { drawnSize } from '@/utils/line-geometry';
 
 import { holdCamera } from './camera-lock';
+import type { CameraFeedProps } from './feed-props';
 import { createFrameLink } from './frame-link';
 
 const FRAME_SIZE = { width: 720, height: 1280 };

@@ -3,9 +3,10 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { runSampleCamera } from '@/services/sample/sample-player';
 import { createFramePipeline, processFrame, type FramePipeline } from '@/timing/frame-pipeline';
 import type { CameraFault, Frame } from '@/types/camera';
-import type { CameraFeedProps, CaptureSource } from '@/types/capture';
+import type { CaptureSource } from '@/types/capture';
 
 import { createPreview, type FrameSink } from './browser-frames';
+import type { CameraFeedProps } from './feed-props';
 import { lockWebcam, runWebcam } from './webcam';
 
 const COVER = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;

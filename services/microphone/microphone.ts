@@ -13,6 +13,9 @@ const FIRST_CHUNK_TIMEOUT_MS = 5000;
 let openCount = 0;
 let askedSinceLaunch = false;
 
+export const getMicrophonePermission = async (): Promise<Permission> =>
+  (await Speech.getMicrophonePermissionsAsync()).status;
+
 /** Also asks for speech recognition, which iOS keeps as a permission of its own. */
 export async function requestMicrophonePermission(): Promise<Permission> {
   let microphone = await Speech.getMicrophonePermissionsAsync();

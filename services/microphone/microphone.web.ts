@@ -1,6 +1,7 @@
 import { NS_PER_S } from '@/constants/time';
 import {
   canReadTracks,
+  getPermission,
   isRefusal,
   NS_PER_US,
   readTrack,
@@ -20,6 +21,7 @@ const BUFFERED_BLOCKS = 500;
 const MAX_AHEAD_NS = 0.5 * NS_PER_S;
 const MAX_AGE_NS = 10 * NS_PER_S;
 
+export const getMicrophonePermission = () => getPermission('microphone');
 export const requestMicrophonePermission = () => requestPermission('microphone');
 
 async function openTrack() {

@@ -1,6 +1,6 @@
+import type { CameraFeedProps } from '@/services/camera/feed-props';
 import { nowNs } from '@/services/clock';
 import type { CameraStatus } from '@/types/camera';
-import type { CameraFeedProps } from '@/types/capture';
 import type { Arrival, CameraTrial } from '@/types/phone-check';
 
 /** A status comes twice a second. The first two see the camera settle. */

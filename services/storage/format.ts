@@ -2,20 +2,23 @@ import { z } from 'zod';
 
 import type { RecordFault } from '@/types/storage';
 
+import { migrate } from './migrations';
+
 /** Raise it with any change to a stored schema, and add a fixture for the new version. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 const envelopeSchema = z.object({ version: z.int(), data: z.unknown().optional() });
 
 /** Both are null for a record that was never written. */
 export type Reading<Value> = { value: Value | null; fault: RecordFault | null };
 
+/** An older record is converted as it is read, and stays as it is until it next changes. */
 export function decode<Value>(text: string | null, schema: z.ZodType<Value>): Reading<Value> {
   if (text === null) return { value: null, fault: null };
   try {
     const { version, data } = envelopeSchema.parse(JSON.parse(text));
     if (version > FORMAT_VERSION) return { value: null, fault: 'newer' };
-    return { value: schema.parse(data), fault: null };
+    return { value: schema.parse(migrate(data, version, schema)), fault: null };
   } catch {
     return { value: null, fault: 'damaged' };
   }

@@ -1,42 +1,4 @@
-import type { z } from 'zod';
-
 import { backend } from './backend';
-import { decode, encode, type Reading } from './format';
+import { createSingleRecords } from './single-records';
 
-const { keyValues, inTurn } = backend;
-
-/** A damaged or newer record is never overwritten: the app carries on under a spare key. */
-async function locate<Value>(key: string, schema: z.ZodType<Value>) {
-  const main = decode(await keyValues.getItem(key), schema);
-  if (!main.fault) return { ...main, writeKey: key };
-  const writeKey = `${key}.spare`;
-  const { value } = decode(await keyValues.getItem(writeKey), schema);
-  return { value, fault: value === null ? main.fault : null, writeKey };
-}
-
-/** Rejects only when the storage itself fails. */
-export async function readRecord<Value>(
-  key: string,
-  schema: z.ZodType<Value>,
-): Promise<Reading<Value>> {
-  const { value, fault } = await locate(key, schema);
-  return { value, fault };
-}
-
-/** `updateRecord` for a caller that already has its turn. */
-export async function updateRecordInTurn<Value>(
-  key: string,
-  schema: z.ZodType<Value>,
-  change: (stored: Value | null) => Value,
-) {
-  const { value, writeKey } = await locate(key, schema);
-  const changed = change(value);
-  if (changed !== value) await keyValues.setItem(writeKey, encode(changed, schema));
-}
-
-/** Changes what is stored rather than a copy in memory, which another tab may have outdated. */
-export const updateRecord: typeof updateRecordInTurn = (key, schema, change) =>
-  inTurn(() => updateRecordInTurn(key, schema, change));
-
-export const writeRecord = <Value>(key: string, schema: z.ZodType<Value>, value: Value) =>
-  updateRecord(key, schema, () => value);
+export const { readRecord, updateRecord, writeRecord } = createSingleRecords(backend);

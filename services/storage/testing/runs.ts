@@ -1,12 +1,12 @@
 import { DISTANCES } from '@/constants/distances';
 import { FORMAT_VERSION } from '@/services/storage/format';
-import type { Sprint } from '@/types/sprint';
+import type { Rep } from '@/types/rep';
 
 const MINUTE_MS = 60_000;
 let made = 0;
 
 /** A counted 100 m by the phone's owner, a minute later than the one made before it. */
-export function makeRun(fields: Partial<Sprint> = {}): Sprint {
+export function makeRun(fields: Partial<Rep> = {}): Rep {
   made += 1;
   const { timeMs = 12_400, startedAt = new Date(Date.UTC(2026, 4, 1, 12, made)).toISOString() } =
     fields;
@@ -28,6 +28,12 @@ export function makeRun(fields: Partial<Sprint> = {}): Sprint {
     startMetres: 100,
     travelMs: 292,
     countsForRecords: true,
+    finishAdjusted: false,
+    status: 'saved',
+    doubts: [],
+    evidence: null,
+    ordinal: null,
+    sample: false,
     ...fields,
   };
 }
@@ -57,12 +63,18 @@ export function trainingLog(count: number) {
 const record = (data: unknown) => JSON.stringify({ version: FORMAT_VERSION, data });
 
 /** The stored texts, by key, of a user who has seen the tutorial and saved these runs. */
-export function storedHistory(runs: Sprint[]): Record<string, string> {
+export function storedHistory(runs: Rep[]): Record<string, string> {
   return Object.fromEntries([
-    ['usage', record({ sprintsUsed: runs.length, tutorialDone: true })],
+    [
+      'usage',
+      record({
+        sprintsUsed: runs.filter((run) => run.status === 'saved').length,
+        tutorialDone: true,
+      }),
+    ],
     ...runs.map((sprint, index) => [
       `sprint:${sprint.id}`,
-      record({ sprint, ordinal: index + 1, revision: 1 }),
+      record({ ...sprint, ordinal: sprint.status === 'saved' ? index + 1 : null }),
     ]),
   ]);
 }

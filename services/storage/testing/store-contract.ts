@@ -16,7 +16,7 @@ async function erase() {
 
 /** What the next launch finds. */
 async function launch() {
-  const store = createStore();
+  const store = createStore(backend);
   const loaded = await store.getSprints();
   await store.removeStrayPhotos();
   return { ...loaded, photoNames: (await photos.list()).sort() };
@@ -24,21 +24,25 @@ async function launch() {
 
 /** `makePhoto` gives the uri of a temporary JPEG that holds some text, and `readPhoto` that text. */
 export function describeStore({ makePhoto, readPhoto }) {
-  const sam = makeRun({ id: 'sam', athlete: 'Sam' });
+  const sam = makeRun({ id: 'sam', athlete: 'Sam', photoPath: 'sam.1.jpg' });
+  const saveWithPhoto = (run, text, to = store) => {
+    const photoPath = `${run.id}.${text}.jpg`;
+    return to.saveSprint({ ...run, photoPath }, { [photoPath]: makePhoto(text) });
+  };
   const next = makeRun({ id: 'next' });
   let store;
 
   async function startWithOneRun() {
     await erase();
-    store = createStore();
-    await store.saveSprint(sam, makePhoto('first'));
+    store = createStore(backend);
+    await store.saveSprint(sam, { 'sam.1.jpg': makePhoto('first') });
     await store.saveNote('sam', 'Headwind');
   }
   beforeEach(startWithOneRun);
 
   test('a saved run comes back whole, with its photo stored by name', async () => {
     expect(await launch()).toEqual({
-      sprints: [{ ...sam, note: 'Headwind', photoPath: 'sam.1.jpg' }],
+      reps: [{ ...sam, note: 'Headwind', ordinal: 1 }],
       faults: [],
       sprintsUsed: 1,
       photoNames: ['sam.1.jpg'],
@@ -47,48 +51,60 @@ export function describeStore({ makePhoto, readPhoto }) {
   });
 
   test('a correction keeps the note and the count, and the photo unless it brings one', async () => {
-    await store.saveSprint({ ...sam, timeMs: 12_000 }, null);
+    await store.saveSprint({ ...sam, timeMs: 12_000 });
     expect(await launch()).toMatchObject({
-      sprints: [{ timeMs: 12_000, note: 'Headwind', photoPath: 'sam.1.jpg' }],
+      reps: [{ timeMs: 12_000, note: 'Headwind', photoPath: 'sam.1.jpg' }],
       sprintsUsed: 1,
     });
-    const { sprint } = await store.saveSprint(sam, makePhoto('second'));
-    expect(await photos.list()).toEqual([sprint.photoPath]);
-    expect(await readPhoto(sprint.photoPath)).toBe('second');
+    await saveWithPhoto(sam, 'second');
+    expect(await photos.list()).toEqual(['sam.second.jpg']);
+    expect(await readPhoto('sam.second.jpg')).toBe('second');
+  });
+
+  test('only saving uses a free sprint, once for each rep, and the sample uses none', async () => {
+    const used = [];
+    for (const status of ['to-check', 'pending', 'saved', 'to-check', 'saved']) {
+      used.push((await store.saveSprint({ ...next, status })).sprintsUsed);
+    }
+    await store.saveSprint(makeRun({ sample: true }));
+    await store.saveSprint(makeRun({ status: 'to-check' }));
+    expect([...used, (await launch()).sprintsUsed]).toEqual([1, 1, 2, 2, 2, 2]);
   });
 
   test('a deleted run keeps no photo, name or note, and stays counted', async () => {
     await store.deleteSprint('sam');
     await store.saveNote('sam', 'Headwind again');
+    await store.saveSprint(sam);
     expect(await photos.list()).toEqual([]);
     expect(JSON.stringify(await allTexts())).not.toMatch(/Sam|Headwind|jpg/);
-    expect(await launch()).toMatchObject({ sprints: [], sprintsUsed: 1 });
+    expect(await launch()).toMatchObject({ reps: [], sprintsUsed: 1 });
   });
 
   test('clearing keeps the quota and Pro, and removes unreadable runs too', async () => {
     await keyValues.setItem('entitlement', 'kept');
     await keyValues.setItem('sprint:broken', '{"athlete":"Sam');
+    await store.saveVoiceprints(['voice']);
     await store.clearAll();
     expect(Object.keys(await allTexts()).sort()).toEqual(['entitlement', 'usage']);
     expect(await photos.list()).toEqual([]);
-    expect((await createStore().saveSprint(next, null)).sprintsUsed).toBe(3);
+    expect((await createStore(backend).saveSprint(next)).sprintsUsed).toBe(2);
   });
 
   test('two tabs that save at once keep and count both runs', async () => {
-    const saves = [next, makeRun()].map((run) => createStore().saveSprint(run, makePhoto(run.id)));
-    await Promise.all([...saves, createStore().removeStrayPhotos()]);
-    const { sprints, sprintsUsed, photoNames } = await launch();
-    expect([sprints.length, sprintsUsed, photoNames.length]).toEqual([3, 3, 3]);
+    const saves = [next, makeRun()].map((run) => saveWithPhoto(run, run.id, createStore(backend)));
+    await Promise.all([...saves, createStore(backend).removeStrayPhotos()]);
+    const { reps, sprintsUsed, photoNames } = await launch();
+    expect([reps.length, sprintsUsed, photoNames.length]).toEqual([3, 3, 3]);
   });
 
   test('a run that could not be read back is refused', async () => {
-    await expect(store.saveSprint({ ...next, timeMs: NaN }, null)).rejects.toThrow(/timeMs/);
+    await expect(store.saveSprint({ ...next, timeMs: NaN })).rejects.toThrow(/timeMs/);
     expect(await launch()).toMatchObject({ faults: [], sprintsUsed: 1 });
   });
 
   test('a history of many batches loads whole', async () => {
-    for (let i = 0; i < 520; i++) await store.saveSprint(makeRun(), null);
-    expect((await launch()).sprints).toHaveLength(521);
+    for (let i = 0; i < 520; i++) await store.saveSprint(makeRun());
+    expect((await launch()).reps).toHaveLength(521);
   });
 
   test.each([
@@ -102,9 +118,9 @@ export function describeStore({ makePhoto, readPhoto }) {
       await keyValues.setItem('sprint:next', text);
       await photos.add('anything.jpg', makePhoto('unknown'));
       await photos.add('sam.2.jpg', makePhoto('left over'));
-      await expect(store.saveSprint(next, null)).rejects.toThrow(/cannot be read/);
+      await expect(store.saveSprint(next)).rejects.toThrow(/cannot be read/);
       expect(await launch()).toMatchObject({
-        sprints: [{ id: 'sam' }],
+        reps: [{ id: 'sam' }],
         faults: [fault],
         photoNames: ['anything.jpg', 'sam.1.jpg'],
       });
@@ -113,11 +129,11 @@ export function describeStore({ makePhoto, readPhoto }) {
   );
 
   test.each([
-    ['a save', 4, () => store.saveSprint(next, makePhoto('second'))],
-    ['a correction', 4, () => store.saveSprint({ ...sam, timeMs: 9999 }, makePhoto('second'))],
+    ['a save', 4, () => saveWithPhoto(next, 'second')],
+    ['a correction', 4, () => saveWithPhoto({ ...sam, timeMs: 9999 }, 'second')],
     ['a note', 1, () => store.saveNote('sam', 'Tailwind')],
     ['a delete', 2, () => store.deleteSprint('sam')],
-    ['clearing', 2, () => store.clearAll()],
+    ['clearing', 4, () => store.clearAll()],
   ])(
     'a stop at any write of %s leaves all of it or none, and a retry finishes it',
     async (_, writes, act) => {
@@ -133,21 +149,21 @@ export function describeStore({ makePhoto, readPhoto }) {
         expect(resume()).toBe(allowed < writes);
         expect([before, after]).toContainEqual(await launch());
 
-        store = createStore();
+        store = createStore(backend);
         await act();
         const retried = await launch();
         expect(retried.sprintsUsed).toBe(after.sprintsUsed);
-        expect(retried.sprints).toHaveLength(after.sprints.length);
-        expect(retried.photoNames).toEqual(retried.sprints.map((run) => run.photoPath).sort());
+        expect(retried.reps).toHaveLength(after.reps.length);
+        expect(retried.photoNames).toEqual(retried.reps.map((run) => run.photoPath).sort());
       }
     },
   );
 
   test('a run whose count was cut off is still counted after it is cleared', async () => {
     const resume = interruptWrites(1);
-    await store.saveSprint(next, null);
+    await store.saveSprint(next);
     expect(resume()).toBe(true);
-    await createStore().clearAll();
+    await createStore(backend).clearAll();
     expect((await launch()).sprintsUsed).toBe(2);
   });
 }

@@ -1,0 +1,58 @@
+import { View } from 'react-native';
+
+import { describeDoubts } from '@/components/result/doubt-wording';
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Typography } from '@/components/ui/typography';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSprintsStore } from '@/store/sprints-store';
+import type { Rep } from '@/types/rep';
+import { athleteLabel } from '@/utils/athlete';
+import { formatDay, formatTimeOfDay } from '@/utils/format-date';
+import { formatSeconds } from '@/utils/format-time';
+
+function CheckRow({ rep }: { rep: Rep }) {
+  const navigation = useAppNavigation();
+  const time = formatSeconds(rep.timeMs);
+  const reason = describeDoubts(rep).title;
+  const what = `${rep.distance} m, ${athleteLabel(rep.athlete)}`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Check ${time}, ${what}: ${reason}`}
+      onPress={() => navigation.navigate('Check', { id: rep.id })}
+      className="mb-2 flex-row items-center gap-3 rounded-card border border-caution bg-surface px-4 py-2.5"
+    >
+      <Typography variant="heading" style={{ fontVariant: ['tabular-nums'] }}>
+        {time}
+      </Typography>
+      <View className="flex-1">
+        <Typography variant="label" tone="caution">
+          {reason}
+        </Typography>
+        <Typography tone="soft" numberOfLines={1}>
+          {what}
+        </Typography>
+        <Typography tone="soft">
+          {formatDay(rep.startedAt)}, {formatTimeOfDay(rep.startedAt)}
+        </Typography>
+      </View>
+      <Icon name="chevron-forward" size={18} />
+    </Pressable>
+  );
+}
+
+export function RepsToCheck() {
+  const toCheck = useSprintsStore((state) => state.toCheck);
+  if (toCheck.length === 0) return null;
+  return (
+    <>
+      <Typography role="heading" variant="label" tone="caution" className="py-2">
+        To check
+      </Typography>
+      {toCheck.map((rep) => (
+        <CheckRow key={rep.id} rep={rep} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Distance } from '@/constants/distances';
+import { likeliestDistance } from '@/timing/session/fit';
+import { shownPairing } from '@/timing/session/rep';
+import type { Doubt, Rep } from '@/types/rep';
+
+type Wording = { title: string; detail: string };
+
+const WORDINGS: Record<Doubt, Wording> = {
+  'start-unconfirmed': {
+    title: 'START was not confirmed',
+    detail: 'This is timed from a shout that fits the run.',
+  },
+  'too-fast': {
+    title: 'Too fast for this distance',
+    detail: 'Check the distance, and who is in the photo.',
+  },
+  'several-starts': {
+    title: 'Two starts fit this run',
+    detail: 'Check that this is the one you ran on.',
+  },
+  'several-crossings': {
+    title: 'Two runners fit this run',
+    detail: 'Check that this is you in the photo.',
+  },
+  'camera-moved': {
+    title: 'The camera moved',
+    detail: 'Check that the red line is still on the finish.',
+  },
+  'start-unclear': {
+    title: 'The end of START was unclear',
+    detail: 'Wind, an echo or a drawn-out word may have moved it by a few tenths.',
+  },
+  'finish-unclear': {
+    title: 'The line was hidden as you crossed',
+    detail: 'This is worked out from before and after. Tap the photo to check it.',
+  },
+  'other-distance': {
+    title: 'This fits another distance',
+    detail: 'The speed at the line fits that better.',
+  },
+  'wrong-direction': {
+    title: 'This runner went the other way',
+    detail: 'Check that this is you in the photo.',
+  },
+  'wrong-speed': {
+    title: 'The speed does not fit this time',
+    detail: 'It may be someone walking or jogging past.',
+  },
+  'big-pb': { title: 'A very big PB', detail: 'Check the name, the distance and the photo.' },
+  'unusually-slow': {
+    title: 'Much slower than usual',
+    detail: 'Check the name, the distance and the photo.',
+  },
+  timeout: { title: 'No auto finish', detail: 'Nobody crossed in 2 minutes. Only Save keeps it.' },
+};
+
+const SETTLED: Wording = { title: 'Not saved yet', detail: 'It counts once you tap Save.' };
+
+export function suggestedDistance({ doubts, evidence, timeMs, distance }: Rep): Distance | null {
+  const crossing = doubts.includes('other-distance') && evidence && shownPairing(evidence).crossing;
+  return (crossing && likeliestDistance(timeMs, crossing, distance)?.distance) || null;
+}
+
+/** Why a rep is to check: its weightiest reason in full, and the others by their titles. */
+export function describeDoubts(rep: Rep): Wording {
+  const suggested = suggestedDistance(rep);
+  const [first = SETTLED, ...others] = rep.doubts.map((doubt) =>
+    doubt === 'other-distance' && suggested
+      ? { ...WORDINGS[doubt], title: `Was this a ${suggested}\u00A0m?` }
+      : WORDINGS[doubt],
+  );
+  const titles = others.map(({ title }) => title.replace(/\w$/, '$&.'));
+  return { title: first.title, detail: [first.detail, ...titles].join(' ') };
+}

@@ -1,0 +1,104 @@
+import { NS_PER_S } from '@/constants/time';
+import type { Shout, VoiceFault, VoiceStart } from '@/types/audio';
+import type { CaptureSource } from '@/types/capture';
+
+import type { Core } from './core';
+
+const RETRY_NS = 2 * NS_PER_S;
+
+type Handlers = { onShout(shout: Shout, confirmed: boolean): void; onLost(): void };
+type Stream = {
+  source: CaptureSource;
+  voice: VoiceStart;
+  microphone?: { close(): void };
+  released?: boolean;
+};
+
+/** Keeps the microphone open, and its voices recognised, for as long as they are wanted. */
+export function createListening(core: Core, { onShout, onLost }: Handlers) {
+  const { ports, get, setMicrophone, now } = core;
+  let stream: Stream | null = null;
+  let retryNs = 0;
+
+  function release(old: Stream) {
+    old.released = true;
+    old.voice.stop();
+    old.microphone?.close();
+    old.microphone = undefined;
+  }
+
+  function fail(failed: Stream, fault: VoiceFault) {
+    release(failed);
+    retryNs = now() + RETRY_NS;
+    setMicrophone({ open: false, level: 0, fault });
+  }
+
+  async function ask() {
+    const permission = await ports.microphone.requestPermission();
+    setMicrophone({ permission });
+    return permission;
+  }
+
+  async function open(opening: Stream): Promise<VoiceFault | null> {
+    if (opening.source === 'device' && (await ask()) !== 'granted') return 'microphone-denied';
+    if (opening.released) return null;
+    // The microphone opens first, so that a word said while the recogniser loads is not missed.
+    opening.voice.arm();
+    opening.microphone = await ports.microphone.open(opening.source, {
+      onChunk: (chunk) => opening.voice.hear(chunk),
+      onLost() {
+        if (opening.released) return;
+        fail(opening, 'microphone-unavailable');
+        onLost();
+      },
+    });
+    return opening.released ? null : ports.microphone.checkRecogniser();
+  }
+
+  function start(source: CaptureSource) {
+    const voice = ports.microphone.createVoiceStart(
+      {
+        onWord: (_word, _endNs, shout) => onShout(shout, true),
+        onBurst: (shout) => onShout(shout, false),
+        onLevel: (level) => setMicrophone({ level }),
+        onError: () => setMicrophone({ fault: 'recogniser-failed' }),
+      },
+      () => core.log().voiceprints,
+    );
+    const opening: Stream = { source, voice };
+    stream = opening;
+    retryNs = Infinity;
+    void open(opening)
+      .catch(() => 'microphone-unavailable' as const)
+      .then((fault) => {
+        if (opening.released) release(opening);
+        else if (fault) fail(opening, fault);
+        else setMicrophone({ open: true, fault: null });
+      });
+  }
+
+  /** The next `sync` opens it afresh if it is still wanted. */
+  function stop() {
+    if (stream) release(stream);
+    stream = null;
+    setMicrophone({ open: false, level: 0 });
+  }
+
+  return {
+    ask,
+    stop,
+    sync(source: CaptureSource | null) {
+      if (source === (stream?.source ?? null)) return;
+      stop();
+      if (source && !stream) start(source);
+    },
+    tick() {
+      if (get().microphone.fault === 'microphone-unavailable' && now() >= retryNs) stop();
+    },
+    ignore: (fromNs: number, toNs: number) => stream?.voice.ignore(fromNs, toNs),
+    refreshPermission: async () =>
+      setMicrophone({ permission: await ports.microphone.getPermission() }),
+  };
+}
+
+export type Listening = ReturnType<typeof createListening>;

@@ -1,0 +1,155 @@
+import PQueue from 'p-queue';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { isKept } from '@/timing/session/rep';
+import type { Voiceprint } from '@/types/audio';
+import type { Rep } from '@/types/rep';
+import type { RecordFault, Store } from '@/types/storage';
+import { failureReason } from '@/utils/failure-reason';
+import { photoNamesOf } from '@/utils/photo-names';
+import { newestFirst } from '@/utils/records';
+import { cleanNote } from '@/utils/text-limits';
+
+const KEPT_VOICEPRINTS = 12;
+
+export type LogbookState = {
+  /** Every live rep, newest first. */
+  reps: Rep[];
+  /** The saved ones, which alone are runs. */
+  sprints: Rep[];
+  toCheck: Rep[];
+  /** The reps that are ahead of the disk, with the reason if their write has failed. */
+  unwritten: Record<string, string | null>;
+  /** One for each stored rep that cannot be read. */
+  faults: RecordFault[];
+  sprintsUsed: number;
+  voiceprints: Voiceprint[];
+};
+
+export const EMPTY_LOGBOOK: LogbookState = {
+  reps: [],
+  sprints: [],
+  toCheck: [],
+  unwritten: {},
+  faults: [],
+  sprintsUsed: 0,
+  voiceprints: [],
+};
+
+const listed = (reps: Rep[]) => ({
+  reps: reps.sort(newestFirst),
+  sprints: reps.filter((rep) => rep.status === 'saved'),
+  toCheck: reps.filter((rep) => rep.status === 'to-check' && isKept(rep)),
+});
+
+/** What is stored, held in memory. A rep changes here at once, and the disk follows in order. */
+export function createLogbook(
+  storage: Store,
+  store: StoreApi<LogbookState> = createStore(() => EMPTY_LOGBOOK),
+) {
+  const { getState: get, setState: set } = store;
+  const queue = new PQueue({ concurrency: 1 });
+  const find = (id: string) => get().reps.find((rep) => rep.id === id);
+  const without = (id: string) => get().reps.filter((rep) => rep.id !== id);
+
+  /** Rejects with a readable reason. */
+  const inTurn = (task: () => Promise<void>) =>
+    queue.add(task).catch((error) => {
+      throw new Error(failureReason(error), { cause: error });
+    });
+
+  function edit(id: string, change: (rep: Rep) => Rep) {
+    set(listed(get().reps.map((rep) => (rep.id === id ? change(rep) : rep))));
+  }
+
+  function markWritten(id: string) {
+    const { [id]: _written, ...unwritten } = get().unwritten;
+    set({ unwritten });
+  }
+
+  async function write(rep: Rep, pictures?: Record<string, string>) {
+    const before = find(rep.id);
+    const { ordinal, sprintsUsed } = await storage.saveSprint(rep, pictures);
+    if (find(rep.id) === before) markWritten(rep.id);
+    if (ordinal !== rep.ordinal) edit(rep.id, (latest) => ({ ...latest, ordinal }));
+    set({ sprintsUsed });
+  }
+
+  const flush = (id: string) =>
+    inTurn(async () => {
+      const rep = find(id);
+      if (rep && id in get().unwritten && isKept(rep)) await write(rep);
+    }).catch((error: Error) => {
+      if (id in get().unwritten) set({ unwritten: { ...get().unwritten, [id]: error.message } });
+      throw error;
+    });
+
+  async function read() {
+    const { reps, faults, sprintsUsed } = await storage.getSprints();
+    const voiceprints = await storage.getVoiceprints();
+    const isAhead = (rep: Rep) => rep.id in get().unwritten;
+    const merged = [...reps.filter((rep) => !isAhead(rep)), ...get().reps.filter(isAhead)];
+    set({ ...listed(merged), faults, sprintsUsed, voiceprints });
+  }
+
+  return {
+    store,
+    find,
+    load: () => inTurn(read),
+    /** Resolves once nothing is left to write. */
+    settled: () => queue.onIdle(),
+
+    /** If the write fails, the rep stays in memory until a `retry` succeeds. */
+    put(rep: Rep) {
+      set({
+        ...listed([rep, ...without(rep.id)]),
+        unwritten: { ...get().unwritten, [rep.id]: null },
+      });
+      return flush(rep.id);
+    },
+
+    retry() {
+      for (const [id, failure] of Object.entries(get().unwritten)) {
+        if (failure) flush(id).catch(() => {});
+      }
+    },
+
+    /** `claim` gives the rep as it is with the picture. A rep never names a file that is not there. */
+    addPicture: (id: string, name: string, uri: string, claim: (rep: Rep) => Rep) =>
+      inTurn(async () => {
+        const rep = find(id);
+        if (!rep || !photoNamesOf(claim(rep)).includes(name)) return;
+        await write(claim(rep), { [name]: uri });
+        edit(id, claim);
+      }),
+
+    saveNote: (id: string, typed: string) =>
+      inTurn(async () => {
+        const note = cleanNote(typed);
+        await storage.saveNote(id, note);
+        edit(id, (rep) => ({ ...rep, note }));
+      }),
+
+    remove: (id: string) =>
+      inTurn(async () => {
+        await storage.deleteSprint(id);
+        set(listed(without(id)));
+        markWritten(id);
+      }),
+
+    learnVoice(learnt: Voiceprint[]) {
+      const voiceprints = [...learnt, ...get().voiceprints].slice(0, KEPT_VOICEPRINTS);
+      set({ voiceprints });
+      return inTurn(() => storage.saveVoiceprints(voiceprints));
+    },
+
+    clear: () =>
+      inTurn(async () => {
+        set({ unwritten: {} });
+        // After a failure part of the way, the list must still show what is left.
+        await storage.clearAll().finally(read);
+      }),
+  };
+}
+
+export type Logbook = ReturnType<typeof createLogbook>;

@@ -1,0 +1,123 @@
+import type { Lane } from '@/timing/session/expectation';
+import type { ShoutGrade } from '@/timing/voice/shout-test';
+import type { VoiceFault } from '@/types/audio';
+import type { CameraProblem, CameraStatus, WatchRequest } from '@/types/camera';
+import type { CaptureSource, Permission } from '@/types/capture';
+import type { Settings } from '@/types/settings';
+
+import type { Limit } from './quota';
+
+export type CameraState = {
+  /** Null until the system has answered. */
+  permission: Permission | null;
+  problem: CameraProblem | null;
+  /** Turned off for want of use, because a phone in the sun overheats. */
+  resting: boolean;
+  /** The latest, kept while the camera is off so that the line stays where it is. */
+  status: CameraStatus | null;
+  /** Whether frames have come since it was last turned on. */
+  delivering: boolean;
+  // What the feed is asked to do.
+  active: boolean;
+  watching: boolean;
+  locked: boolean;
+};
+
+export type MicrophoneState = {
+  permission: Permission | null;
+  open: boolean;
+  level: number;
+  fault: VoiceFault | null;
+};
+
+export type LineTest =
+  | { phase: 'waiting' }
+  | { phase: 'crossed'; direction: Lane['direction']; photoUri: string | null };
+
+export type ShoutTest = { phase: 'listening' } | { phase: 'graded'; grades: ShoutGrade[] };
+
+export type SessionState = {
+  state: 'idle' | 'armed' | 'running' | 'result';
+  /** When Ready, Next Sprint or Discard last led to Armed. */
+  armedAt: number | null;
+  /** When the runner went, while running. */
+  startMonotonicNs: number | null;
+  /** The session's latest finish, from which the rest is counted. */
+  endMonotonicNs: number | null;
+  /** When the session ends by itself if nothing more is heard. */
+  disarmNs: number | null;
+  /** The rep on Result. */
+  shownId: string | null;
+  /** When each pending rep saves itself. */
+  autoSaveNs: Record<string, number>;
+  /** It has no end until the camera delivers frames. */
+  countdown: { seconds: number; endsNs: number | null } | null;
+  limit: Limit | null;
+  /** The Time tab is in front, in an app that is in the foreground. */
+  inView: boolean;
+  /** While the sample sprint is chosen, these stand in for the user's remembered choices. */
+  sample: Partial<Settings> | null;
+  /** Never remembered: after a launch the phone stands somewhere new. */
+  line: 'unplaced' | 'placed' | 'moved';
+  placement: number;
+  movedNs: number | null;
+  lane: Lane | null;
+  lineTest: LineTest | null;
+  shoutTest: ShoutTest | null;
+  camera: CameraState;
+  microphone: MicrophoneState;
+};
+
+export const NO_SESSION = {
+  state: 'idle',
+  armedAt: null,
+  startMonotonicNs: null,
+  endMonotonicNs: null,
+  disarmNs: null,
+  shownId: null,
+  countdown: null,
+} satisfies Partial<SessionState>;
+
+export const INITIAL_STATE: SessionState = {
+  ...NO_SESSION,
+  autoSaveNs: {},
+  limit: null,
+  inView: false,
+  sample: null,
+  line: 'unplaced',
+  placement: 0,
+  movedNs: null,
+  lane: null,
+  lineTest: null,
+  shoutTest: null,
+  camera: {
+    permission: null,
+    problem: null,
+    resting: false,
+    status: null,
+    delivering: false,
+    active: false,
+    watching: false,
+    locked: false,
+  },
+  microphone: { permission: null, open: false, level: 0, fault: null },
+};
+
+export const captureSource = ({ sample }: SessionState): CaptureSource =>
+  sample ? 'sample' : 'device';
+
+export type CameraBlock = CameraProblem | 'undetermined' | 'resting';
+
+/** What keeps the camera off, if anything. The sample needs no permission. */
+export function cameraBlock({ sample, camera }: SessionState): CameraBlock | null {
+  if (!sample && camera.permission !== 'granted') return camera.permission;
+  return camera.problem ?? (camera.resting ? 'resting' : null);
+}
+
+export const keepsAwake = ({ state, inView, lineTest, shoutTest }: SessionState) =>
+  inView && (state !== 'idle' || lineTest?.phase === 'waiting' || shoutTest?.phase === 'listening');
+
+export const watchRequest = (
+  { camera, placement }: SessionState,
+  { lastLineX, sensitivity }: Settings,
+): WatchRequest => ({ lineX: lastLineX, sensitivity, placement, watching: camera.watching });
