@@ -59,10 +59,12 @@ function speedCost(timeMs: number, { speedMps }: Finish, distance: Distance) {
 
 /** The distance that a time and its speed at the line suit best, leaning to the one that was set. */
 export function likeliestDistance(timeMs: number, crossing: Finish, set: Distance) {
-  const costs = DISTANCES.map((distance) => ({
-    distance,
-    cost: speedCost(timeMs, crossing, distance) + (distance === set ? 0 : OTHER_DISTANCE_COST),
-  }));
+  const costs = DISTANCES.map((distance) => {
+    const cost = speedCost(timeMs, crossing, distance);
+    if (distance === set) return { distance, cost };
+    // Almost any jogger fits some distance loosely, so another one has to fit well.
+    return { distance, cost: cost <= DECISIVE_COST ? cost + OTHER_DISTANCE_COST : Infinity };
+  });
   const best = leastBy(costs, ({ cost }) => cost);
   return best.cost < Infinity ? best : null;
 }

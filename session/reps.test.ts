@@ -1,0 +1,329 @@
+import { filmTimesMs, otherTimes } from '@/timing/session/rep';
+import { photoNamesOf } from '@/utils/photo-names';
+
+import { armedTrack, earlierRuns, openTrack, WALKER } from './testing/track';
+
+async function missedStart(track, seconds) {
+  await track.wait(30);
+  await track.finish(await track.burst(), seconds);
+}
+
+describe('saving', () => {
+  test.each([
+    ['Save', (track) => track.session.save(track.shown().id)],
+    ['10 s', (track) => track.wait(10)],
+    ['the next START', (track) => track.shout(track.world.nowS + 3)],
+    ['Next Sprint', (track) => track.session.arm()],
+    ['Done', (track) => track.session.end()],
+    ['leaving the app', (track) => track.session.setInView(false)],
+    ['a restart', (track) => track.restart()],
+  ])('%s saves a pending rep, and uses one free sprint', async (_name, act) => {
+    const track = await armedTrack({ pro: false });
+    await track.sprint(12.4);
+    expect(track.log()).toMatchObject({ sprints: [], sprintsUsed: 0, unwritten: {} });
+    await act(track);
+    await track.wait(0);
+    const saved = { sprints: [{ timeMs: 12_400, isPbAtSave: true }], sprintsUsed: 1 };
+    expect(track.log()).toMatchObject(saved);
+    track.session.save(track.reps()[0].id);
+    await track.wait(0);
+    await track.restart();
+    expect(track.log()).toMatchObject(saved);
+  });
+
+  test('Discard deletes a rep with its pictures, saved or not, and listening goes on', async () => {
+    const track = await armedTrack({ pro: false });
+    for (const restS of [0, 15]) {
+      await track.sprint(12.4);
+      await track.wait(restS);
+      await track.session.discard(track.shown().id);
+      await track.wait(20);
+      expect([track.state().state, track.isListening()]).toEqual(['armed', true]);
+    }
+    await track.restart();
+    expect([track.reps(), track.photos.size, track.log().sprintsUsed]).toEqual([[], 0, 1]);
+  });
+
+  test('a jogger never inherits the start of a discarded run', async () => {
+    const track = await armedTrack();
+    const startS = await track.sprint(12.4);
+    await track.session.discard(track.shown().id);
+    await track.cross(startS + 25, { speedMps: 4.3 });
+    expect(track.reps()).toEqual([]);
+  });
+
+  test('missed STARTs are each kept to check, through a restart, until one tap saves them', async () => {
+    const track = await armedTrack();
+    await missedStart(track, 12.84);
+    await missedStart(track, 13.1);
+    track.session.end();
+    await track.wait(60);
+    await track.restart();
+    expect(track.summary()).toEqual([
+      '12.84 to-check start-unconfirmed',
+      '13.10 to-check start-unconfirmed',
+    ]);
+    const [first] = track.reps();
+    expect([...track.photos.keys()]).toEqual(track.reps().flatMap(photoNamesOf));
+    track.session.save(first.id);
+    expect(track.log().sprints).toMatchObject([{ id: first.id, doubts: [], isPbAtSave: true }]);
+  });
+
+  test('an accepted start teaches the voice, and only that copy of it stays', async () => {
+    const track = await armedTrack();
+    await missedStart(track, 12.84);
+    await track.restart();
+    track.session.save(track.reps()[0].id);
+    await track.wait(0);
+    await track.restart();
+    expect(track.log().voiceprints).toHaveLength(1);
+    expect(
+      [...track.texts].filter(([, text]) => text.includes('voice at')).map(([key]) => key),
+    ).toEqual(['voice']);
+  });
+
+  test('a full disk is reported, and the rep is written once there is room', async () => {
+    const track = await armedTrack();
+    track.world.diskFull = true;
+    await track.sprint(12.4);
+    await track.wait(15);
+    expect(track.world.notice).toMatch(/^Not saved yet\. The storage is full/);
+    expect(track.log()).toMatchObject({
+      sprintsUsed: 0,
+      unwritten: { [track.shown().id]: /full/ },
+    });
+    track.world.diskFull = false;
+    await track.wait(11);
+    await track.restart();
+    expect(track.summary()).toEqual(['12.40 saved']);
+    expect(track.world.unreleased.size).toBe(0);
+  });
+});
+
+describe('Stop and the timeout', () => {
+  test('Stop saves a manual run, unless a crossing from before it is still to be reported', async () => {
+    const track = await armedTrack();
+    await track.until((await track.shout()) + 13);
+    track.session.stop();
+    await track.wait(20);
+    const startS = await track.shout();
+    await track.until(startS + 12.6);
+    track.session.stop();
+    await track.finish(startS, 12.4);
+    await track.finish(startS, 13.4);
+    expect(track.reps()).toMatchObject([
+      { timeMs: 13_000, finishMethod: 'manual', status: 'saved', isPbAtSave: false },
+      { timeMs: 12_400, finishMethod: 'auto', status: 'pending' },
+    ]);
+  });
+
+  test('Stop before a far countdown’s tone has reached the runner makes no run', async () => {
+    const track = await openTrack({ startMethod: 'countdown', countdownS: 5, lastDistance: 200 });
+    track.session.arm();
+    while (track.state().state !== 'running') await track.wait(0.1);
+    track.session.stop();
+    expect([track.state().state, track.reps()]).toEqual(['armed', []]);
+  });
+
+  test.each([
+    ['the next START', (track) => track.shout(), []],
+    ['Done', (track) => track.session.end(), []],
+    ['a restart', (track) => track.restart(), []],
+    ['Save', (track) => track.session.save(track.shown().id), ['120.00 saved']],
+  ])('a timeout is kept only by a tap: %s', async (_name, act, kept) => {
+    const track = await armedTrack();
+    await track.until((await track.shout()) + 140);
+    expect(track.shown()).toMatchObject({ timeMs: 120_000, finishMethod: 'manual' });
+    expect(track.log().toCheck).toEqual([]);
+    await act(track);
+    await track.wait(0);
+    expect(track.summary()).toEqual(kept);
+  });
+});
+
+describe('corrections', () => {
+  test('another distance keeps the crossing that was saved', async () => {
+    const track = await armedTrack();
+    const startS = await track.shout();
+    await track.cross(startS + 7, { speedMps: 8 });
+    await track.cross(startS + 9.5, { speedMps: 8 });
+    track.session.save(track.shown().id);
+    track.session.correct(track.shown().id, { distance: 60 });
+    await track.wait(20);
+    expect(track.log().sprints).toMatchObject([{ distance: 60, timeMs: 9383, travelMs: 175 }]);
+  });
+
+  test('another distance keeps the start, although a second START came late in the run', async () => {
+    const track = await armedTrack();
+    const startS = await track.shout();
+    await track.shout(startS + 10.4);
+    await track.finish(startS, 12.4);
+    track.session.correct(track.shown().id, { distance: 200 });
+    await track.wait(130);
+    expect(track.state().state).toBe('result');
+    expect(track.shown()).toMatchObject({ distance: 200, timeMs: 12_435, status: 'to-check' });
+  });
+
+  test('two sprints without a touch are two reps, and a change to one leaves the other', async () => {
+    const track = await armedTrack();
+    await track.sprint(12.4);
+    await track.wait(3);
+    await track.sprint(13);
+    const [first, second] = track.reps();
+    expect([otherTimes(first), otherTimes(second)]).toEqual([[], []]);
+    track.session.correct(second.id, { athlete: ' Zoë ' });
+    track.session.show(first.id);
+    expect(track.shown()).toEqual(first);
+    track.session.end();
+    expect(track.log().sprints).toMatchObject([
+      { timeMs: 13_000, athlete: 'Zoë' },
+      { timeMs: 12_400, athlete: null },
+    ]);
+  });
+
+  test('a correction is on disk while its sheet is still open', async () => {
+    const track = await armedTrack();
+    await track.sprint(12.4);
+    track.session.holdScreen();
+    track.session.correct(track.shown().id, { caller: 'phone', athlete: 'Sam' });
+    await track.wait(0);
+    await track.restart();
+    expect(track.log().sprints).toMatchObject([{ timeMs: 11_817, athlete: 'Sam' }]);
+  });
+
+  test('a too-fast time that was counted is asked about again at another distance', async () => {
+    const track = await armedTrack();
+    await track.sprint(8.5, { speedMps: 8 });
+    const { id } = track.shown();
+    track.session.save(id);
+    await track.wait(0);
+    track.session.correct(id, { distance: 400 });
+    expect([track.summary(), track.log().sprints]).toEqual([['8.21 to-check too-fast'], []]);
+    track.session.correct(id, { distance: 60 });
+    expect(track.summary()).toEqual(['8.38 saved']);
+  });
+
+  test('a rep to check stays so after a correction that makes it fit', async () => {
+    const track = await armedTrack({ lastDistance: 60 });
+    await track.sprint(24.8, { metres: 200 });
+    track.session.correct(track.shown().id, { distance: 200 });
+    await track.wait(60);
+    expect(track.summary()).toEqual(['24.95 to-check']);
+  });
+
+  test('Setup follows a correction of the last rep, but not over a choice of who is next', async () => {
+    const track = await armedTrack();
+    await track.sprint(12.4);
+    const { id } = track.shown();
+    track.session.correct(id, { distance: 60, athlete: 'Sam' });
+    expect(track.world.settings).toMatchObject({ lastDistance: 60, lastAthlete: 'Sam' });
+    track.session.changeSetup({ lastAthlete: 'Zoë' });
+    track.session.correct(id, { athlete: 'Samuel' });
+    await track.wait(5);
+    await track.sprint(8);
+    track.session.correct(id, { distance: 100 });
+    expect(track.reps().map(({ athlete }) => athlete)).toEqual(['Samuel', 'Zoë']);
+    expect(track.world.settings.lastDistance).toBe(60);
+  });
+
+  test('a name typed over a passer-by’s time does not hide the runner', async () => {
+    const track = await armedTrack({ lastDistance: 400 });
+    const startS = await track.shout();
+    await track.cross(startS + 30, WALKER);
+    track.session.correct(track.shown().id, { athlete: 'Sam' });
+    await track.finish(startS, 55.4);
+    const rep = track.shown();
+    expect(rep.timeMs).toBe(30_000);
+    track.session.choose(rep.id, otherTimes(rep)[0]);
+    expect(track.shown()).toMatchObject({ timeMs: 55_400, athlete: 'Sam', doubts: [] });
+  });
+
+  test('a run with no evidence is corrected by the sound’s travel, and can be left uncounted', async () => {
+    const [run] = earlierRuns([12.4]);
+    const track = await openTrack({ runs: [run] });
+    track.session.correct(run.id, { distance: 60, countsForRecords: false });
+    expect(track.log().sprints).toMatchObject([{ timeMs: 12_283, isPbAtSave: false }]);
+    track.session.correct(run.id, { distance: 100, countsForRecords: true });
+    expect(track.log().sprints).toEqual([{ ...run, ordinal: 1, isPbAtSave: true }]);
+  });
+
+  test('a finish set on a frame still counts, is marked, and can be put back', async () => {
+    const track = await armedTrack();
+    await track.sprint(12.4);
+    const { id } = track.shown();
+    await track.restart();
+    expect(filmTimesMs(track.reps()[0])).toEqual([12_380, 12_390, 12_400, 12_410, 12_420]);
+    track.session.adjustFinish(id, 4);
+    const adjusted = {
+      timeMs: 12_420,
+      finishAdjusted: true,
+      finishMethod: 'auto',
+      isPbAtSave: true,
+    };
+    expect(track.log().sprints).toMatchObject([adjusted]);
+    track.session.adjustFinish(id, null);
+    expect(track.log().sprints).toMatchObject([{ timeMs: 12_400, finishAdjusted: false }]);
+  });
+
+  test('a crowd at the line leaves a rep at most four photos and two films', async () => {
+    const track = await armedTrack();
+    const startS = await track.shout();
+    for (let runner = 0; runner < 8; runner++) await track.finish(startS, 11 + runner * 0.6);
+    const names = [...track.photos.keys()];
+    expect(names.sort()).toEqual(photoNamesOf(track.shown()).sort());
+    expect(names.filter((name) => name.includes('film')).length).toBeLessThanOrEqual(2);
+    expect(names.filter((name) => !name.includes('film'))).toHaveLength(4);
+  });
+});
+
+describe('a free user', () => {
+  test('is told at the last free finish, and gets no beep after it', async () => {
+    const track = await armedTrack({ pro: false, runs: earlierRuns([12, 12]) });
+    await track.sprint(12.4);
+    expect(track.world.spoken).toEqual(['12.40. No free sprints left.']);
+    await track.wait(5);
+    await track.sprint(12.5);
+    expect(track.world.tones).toEqual(['beep', 'warning', 'warning']);
+    expect(track.summary()).toEqual(['12.40 saved']);
+    expect(await track.ready()).toBe('no-free-sprints');
+
+    track.world.pro = true;
+    await track.wait(5);
+    await track.sprint(12.6);
+    expect(track.summary()).toEqual(['12.40 saved', '12.60 pending']);
+  });
+
+  test('keeps three reps to check, and settles one before the next', async () => {
+    const track = await armedTrack({ pro: false });
+    for (const seconds of [12, 12.1, 12.2, 12.3]) await missedStart(track, seconds);
+    await track.sprint(12.4);
+    expect([track.reps().length, track.world.tones.includes('beep')]).toEqual([3, false]);
+    expect(await track.ready()).toBe('too-many-to-check');
+    await track.session.discard(track.reps()[0].id);
+    expect(await track.ready()).toBe('armed');
+  });
+
+  test('cannot confirm a rep with no free sprint left, and keeps it', async () => {
+    const track = await armedTrack({ pro: false, runs: earlierRuns([12, 12]) });
+    await missedStart(track, 12.84);
+    await track.wait(5);
+    await track.sprint(12.4);
+    expect(track.session.save(track.reps()[0].id)).toBe('no-free-sprints');
+    await track.restart();
+    expect(track.summary()).toEqual(['12.84 to-check start-unconfirmed', '12.40 saved']);
+    expect(track.log().sprintsUsed).toBe(3);
+  });
+
+  test('spends nothing on the sample sprint', async () => {
+    const track = await openTrack({
+      pro: false,
+      lastDistance: 50,
+      runs: earlierRuns([12, 12, 12]),
+    });
+    track.session.chooseSample(true);
+    await track.ready();
+    await track.sprint(6.9);
+    await track.wait(10);
+    expect([track.summary(), track.log().sprintsUsed]).toEqual([['6.90 saved'], 3]);
+  });
+});
