@@ -5,12 +5,14 @@ import type { Rep } from '@/types/rep';
 
 export type KeyValues = Pick<
   AsyncStorageStatic,
-  'getItem' | 'setItem' | 'getAllKeys' | 'multiGet' | 'multiRemove'
+  'getItem' | 'setItem' | 'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'
 >;
 
 export type PhotoFolder = {
   /** Copies the JPEG at `uri`, replacing any photo of that name. */
   add(name: string, uri: string): Promise<void>;
+  read(name: string): Promise<Uint8Array>;
+  write(name: string, jpeg: Uint8Array): Promise<void>;
   /** Names that are not there are ignored. */
   remove(names: string[]): Promise<void>;
   list(): Promise<string[]>;

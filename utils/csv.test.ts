@@ -71,6 +71,12 @@ test('the note says that a run is not counted', () => {
   ]);
 });
 
+test('the note says that a finish was adjusted', () => {
+  expect(readBack([makeRun({ finishAdjusted: true, note: 'Dip' })])).toMatchObject([
+    { finish_method: 'auto', note: 'Finish adjusted. Dip' },
+  ]);
+});
+
 test('pb is worked out from the runs that remain, also for a part of them', () => {
   const [first, falsePb, best, slower] = [12_600, 9900, 12_400, 12_500].map((timeMs) =>
     makeRun({ timeMs, isPbAtSave: timeMs === 12_600 || timeMs === 9900 }),

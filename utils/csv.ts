@@ -24,7 +24,9 @@ const hasOtherSeparator = (cell: unknown) => /[;\t]/.test(String(cell));
 
 function noteOf(run: Sprint) {
   const keptOut = run.finishMethod === 'auto' && !run.countsForRecords;
-  return [keptOut && 'Not counted.', run.note].filter(Boolean).join(' ');
+  return [keptOut && 'Not counted.', run.finishAdjusted && 'Finish adjusted.', run.note]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /**

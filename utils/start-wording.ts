@@ -21,13 +21,20 @@ export const walkingWaitS = (startMetres: number) =>
 export const countdownOf = ({ countdownS, startMetres, lastDistance }: Settings) =>
   countdownS ?? walkingWaitS(startMetres[lastDistance]);
 
+const describePlace = (metres: number) =>
+  metres === 0 ? 'start at the phone' : `start ${metres}\u00A0m away`;
+
 export function describeStartChoice(settings: Settings) {
   const { startMethod, caller, startMetres, lastDistance } = settings;
-  const metres = startMetres[lastDistance];
-  const where = metres === 0 ? 'start at the phone' : `start ${metres}\u00A0m away`;
+  const where = describePlace(startMetres[lastDistance]);
   if (startMethod === 'countdown')
     return `${describeWait(countdownOf(settings))} countdown, ${where}`;
   return `${caller === 'start' ? 'Runner calls' : 'Called at phone'}, ${where}`;
+}
+
+export function describeStartUsed({ caller, startMetres }: Pick<Sprint, 'caller' | 'startMetres'>) {
+  const how = { start: 'Runner called START', phone: 'START called at the phone' };
+  return `${caller ? how[caller] : 'Countdown'}, ${describePlace(startMetres)}`;
 }
 
 export function describeTravel({

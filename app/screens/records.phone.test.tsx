@@ -5,6 +5,8 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Path } from 'react-native-svg';
 
+import { backend } from '@/services/storage/backend';
+import version1 from '@/services/storage/testing/fixtures/version-1.json';
 import { makeRun } from '@/services/storage/testing/runs';
 import { deleteAllData, logbook, useSprintsStore } from '@/store/sprints-store';
 
@@ -87,4 +89,43 @@ test('History shows the time of day, and exports one day under its date', async 
   expect((await file.text()).split('\r\n').slice(1)).toEqual([
     '2026-05-02 18:05:00,100,12.63,Me,auto,false,',
   ]);
+});
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+test('Run Detail says how a format 1 run was started, and corrects it for good', async () => {
+  await open(HistoryScreen, []);
+  await backend.keyValues.setItem('sprint:first', version1['sprint:first']);
+  await act(logbook.load);
+  await press(/^12.41 seconds/);
+  await screen.findByText(/^Runner called START, start 100\sm away$/);
+
+  await press('Correct this run');
+  fireEvent.changeText(screen.getByLabelText('Athlete'), 'Sam');
+  await press('60 m', 'radio');
+  await press(/Count this run/, 'switch');
+  await screen.findByText(/^Not counted: left out/);
+  await act(logbook.load);
+  expect(useSprintsStore.getState().sprints).toMatchObject([
+    { athlete: 'Sam', distance: 60, timeMs: 12_288, countsForRecords: false, note: 'Tailwind 💨' },
+  ]);
+});
+
+test('a distance that the time cannot fit asks for a check, and can be put back', async () => {
+  await open(HistoryScreen, [makeRun()]);
+  await press(/^12.40 seconds/);
+  await press('Correct this run');
+  await press('400 m', 'radio');
+  await screen.findByRole('button', { name: 'Check this rep' });
+  await press('100 m', 'radio');
+  await screen.findByText('Personal best');
+});
+
+test('a manual finish cannot be made to count', async () => {
+  await open(HistoryScreen, [makeRun({ finishMethod: 'manual' })]);
+  await press(/^12.40 seconds/);
+  await press('Correct this run');
+  expect(screen.getByLabelText('Athlete')).toBeOnTheScreen();
+  expect(screen.queryByRole('switch')).toBeNull();
 });

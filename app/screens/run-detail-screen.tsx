@@ -3,14 +3,15 @@ import { useEffect } from 'react';
 
 import { RunDetail } from '@/components/history/run-detail';
 import { Screen } from '@/components/ui/screen';
-import { useSprintsStore } from '@/store/sprints-store';
+import { useRep } from '@/store/sprints-store';
 import type { StackRoutes } from '@/types/navigation';
 
 export function RunDetailScreen({
   route,
   navigation,
 }: NativeStackScreenProps<StackRoutes, 'RunDetail'>) {
-  const run = useSprintsStore(({ sprints }) => sprints.find(({ id }) => id === route.params.id));
+  // A correction can send the run back to check, and must still be there to undo.
+  const run = useRep(route.params.id);
   const deleted = !run;
 
   useEffect(() => {

@@ -7,8 +7,10 @@ import {
   View,
 } from 'react-native';
 
+import { CorrectionSheet } from '@/components/result/correction-sheet';
 import { RepPhoto } from '@/components/result/rep-photo';
 import { Button } from '@/components/ui/button';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { session } from '@/store/session-store';
 import { useSprintsStore } from '@/store/sprints-store';
 import type { Rep } from '@/types/rep';
@@ -25,6 +27,8 @@ const NO_PHOTO_HEIGHT = 96;
 export function RunDetail({ run }: { run: Rep }) {
   const sprints = useSprintsStore((state) => state.sprints);
   const [confirming, setConfirming] = useState(false);
+  const [correcting, setCorrecting] = useState(false);
+  const navigation = useAppNavigation();
   const { height } = useWindowDimensions();
   const scroller = useRef<ScrollView>(null);
 
@@ -38,6 +42,18 @@ export function RunDetail({ run }: { run: Rep }) {
       >
         <View className="gap-4 px-4 pb-4">
           <RunSummary run={run} best={personalBest(sprints, run.distance, run.athlete)} />
+          {run.status === 'to-check' && (
+            <Button
+              label="Check this rep"
+              onPress={() => navigation.navigate('Check', { id: run.id })}
+            />
+          )}
+          <Button
+            label="Correct this run"
+            icon="pencil"
+            variant="quiet"
+            onPress={() => setCorrecting(true)}
+          />
           <View
             style={{ height: run.photoPath ? height * PHOTO_SHARE_OF_HEIGHT : NO_PHOTO_HEIGHT }}
           >
@@ -52,6 +68,7 @@ export function RunDetail({ run }: { run: Rep }) {
           />
         </View>
       </ScrollView>
+      {correcting && <CorrectionSheet rep={run} onClose={() => setCorrecting(false)} />}
       {confirming && (
         <ConfirmDelete
           title="Delete this sprint?"

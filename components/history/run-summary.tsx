@@ -1,12 +1,15 @@
 import { View } from 'react-native';
 
+import { Verdict } from '@/components/result/verdict';
 import { GiantText } from '@/components/ui/giant-text';
 import { Icon } from '@/components/ui/icon';
 import { Typography } from '@/components/ui/typography';
+import type { Rep } from '@/types/rep';
 import type { Sprint } from '@/types/sprint';
 import { athleteLabel } from '@/utils/athlete';
 import { formatDay, formatTimeOfDay } from '@/utils/format-date';
 import { formatGap, formatSeconds } from '@/utils/format-time';
+import { describeStartUsed } from '@/utils/start-wording';
 
 import { runRemark } from './run-remark';
 
@@ -32,14 +35,24 @@ function Standing({ run, best }: { run: Sprint; best: Sprint | null }) {
   );
 }
 
-export function RunSummary({ run, best }: { run: Sprint; best: Sprint | null }) {
+export function RunSummary({ run, best }: { run: Rep; best: Sprint | null }) {
   return (
     <View className="items-center gap-1">
       <GiantText maxSize={64}>{formatSeconds(run.timeMs)}</GiantText>
-      <Standing run={run} best={best} />
+      {run.status === 'to-check' ? (
+        <View className="w-full">
+          <Verdict rep={run} />
+        </View>
+      ) : (
+        <Standing run={run} best={best} />
+      )}
       <Typography className="w-full text-center">{athleteLabel(run.athlete)}</Typography>
       <Typography tone="soft" className="text-center">
         {formatDay(run.startedAt)}, {formatTimeOfDay(run.startedAt)}
+      </Typography>
+      <Typography tone="soft" className="text-center">
+        {describeStartUsed(run)}
+        {run.finishAdjusted && '. Finish adjusted by hand'}
       </Typography>
     </View>
   );

@@ -8,23 +8,36 @@ import { useIsPro } from '@/store/pro-store';
 import { deleteAllData, useSprintsStore } from '@/store/sprints-store';
 import { countOf } from '@/utils/count-of';
 
+import { MoveSettings } from './move-settings';
 import { SettingsGroup } from './settings-group';
 import { SettingsRow } from './settings-row';
 
+function describeLoss(saved: number, toCheck: number) {
+  const voice = 'what the app has learnt of your voice';
+  const counts = [
+    saved > 0 && countOf(saved, 'sprint'),
+    toCheck > 0 && `${countOf(toCheck, 'rep')} to check`,
+  ].filter(Boolean);
+  return counts.length === 0
+    ? `There are no sprints. This deletes the remembered name and ${voice}.`
+    : `This deletes ${counts.join(', ')}, every photo, name and note, and ${voice}, for good.`;
+}
+
 export function DataSettings() {
-  const { sprints, faults } = useSprintsStore();
+  const { reps, sprints, toCheck, faults } = useSprintsStore();
   const isPro = useIsPro();
   const exportRuns = useExport();
   const [confirming, setConfirming] = useState(false);
-  const stored = countOf(sprints.length + faults.length, 'sprint');
+  const saved = reps.length - toCheck.length + faults.length;
   const kept = isPro ? 'You keep Pro.' : 'Used free sprints are not given back.';
 
   return (
     <SettingsGroup title="Your data">
       <Typography tone="soft">
-        History and photos stay on this phone and are in no backup or transfer. Export your times
-        before you change phones.
+        History and photos stay on this phone and are in no backup. Move them before you change
+        phones.
       </Typography>
+      <MoveSettings />
       <SettingsRow icon="share-outline" label="Export all CSV" onPress={() => exportRuns(sprints)}>
         {!isPro && <Badge label="Pro" />}
       </SettingsRow>
@@ -37,7 +50,7 @@ export function DataSettings() {
       {confirming && (
         <ConfirmDelete
           title="Delete all data?"
-          message={`This deletes ${stored} and every photo, name and note, for good. ${kept}`}
+          message={`${describeLoss(saved, toCheck.length)} ${kept}`}
           action="Delete everything"
           done="All data deleted."
           onDelete={deleteAllData}

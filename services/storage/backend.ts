@@ -14,6 +14,11 @@ export const backend: Backend = {
       folder().create({ idempotent: true });
       await new File(uri).copy(new File(folder(), name), { overwrite: true });
     },
+    read: (name) => new File(folder(), name).bytes(),
+    async write(name, jpeg) {
+      folder().create({ idempotent: true });
+      new File(folder(), name).write(jpeg);
+    },
     async remove(names) {
       for (const name of names) {
         const photo = new File(folder(), name);

@@ -10,6 +10,13 @@ export const backend: Backend = {
   keyValues: AsyncStorage,
   photos: {
     add: async (name, uri) => set(name, await (await fetch(uri)).blob(), folder),
+    async read(name) {
+      const jpeg = await get<Blob>(name, folder);
+      if (!jpeg) throw new Error('A photo was deleted in the meantime.');
+      return new Uint8Array(await jpeg.arrayBuffer());
+    },
+    write: (name, jpeg) =>
+      set(name, new Blob([jpeg as Uint8Array<ArrayBuffer>], { type: 'image/jpeg' }), folder),
     remove: (names) => delMany(names, folder),
     list: () => keys<string>(folder),
     async open(name) {

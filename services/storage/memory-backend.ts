@@ -14,10 +14,13 @@ export function createMemoryBackend(
       setItem: async (key, text) => void texts.set(key, text),
       getAllKeys: async () => [...texts.keys()],
       multiGet: async (keys) => keys.map((key) => [key, texts.get(key) ?? null]),
+      multiSet: async (pairs) => pairs.forEach(([key, text]) => texts.set(key, text)),
       multiRemove: async (keys) => keys.forEach((key) => texts.delete(key)),
     },
     photos: {
       add: async (name, uri) => void photos.set(name, uri),
+      read: async (name) => new TextEncoder().encode(photos.get(name)),
+      write: async (name, jpeg) => void photos.set(name, new TextDecoder().decode(jpeg)),
       remove: async (names) => names.forEach((name) => photos.delete(name)),
       list: async () => [...photos.keys()],
       async open(name) {

@@ -11,17 +11,22 @@ import { createSingleRecords } from './single-records';
 export const USAGE_KEY = 'usage';
 const VOICE_KEY = 'voice';
 const voiceSchema = z.array(z.string());
-const SPRINT_PREFIX = 'sprint:';
+export const SPRINT_PREFIX = 'sprint:';
 /** On a phone, multiGet compares each of its keys with all the others. */
 const READ_BATCH = 250;
 
 /** For tidying after the committing write: the next launch finishes whatever fails here. */
 const leaveForNextLaunch = () => {};
 
+export const raiseUsageInTurn = (backend: Backend, sprintsUsed: number) =>
+  createSingleRecords(backend).updateRecordInTurn(USAGE_KEY, usageSchema, (stored) => {
+    const usage = stored ?? DEFAULT_USAGE;
+    return usage.sprintsUsed >= sprintsUsed ? usage : { ...usage, sprintsUsed };
+  });
+
 export function createStore(backend: Backend): Store {
   const { keyValues, photos, inTurn } = backend;
-  const { readRecord, writeRecord, updateRecordInTurn, removeRecordInTurn } =
-    createSingleRecords(backend);
+  const { readRecord, writeRecord, removeRecordInTurn } = createSingleRecords(backend);
   // Runs ahead of the usage record when a write to that one failed or was cut off.
   let sprintsUsed = 0;
 
@@ -60,11 +65,7 @@ export function createStore(backend: Backend): Store {
     );
   }
 
-  const raiseUsage = () =>
-    updateRecordInTurn(USAGE_KEY, usageSchema, (stored) => {
-      const usage = stored ?? DEFAULT_USAGE;
-      return usage.sprintsUsed >= sprintsUsed ? usage : { ...usage, sprintsUsed };
-    });
+  const raiseUsage = () => raiseUsageInTurn(backend, sprintsUsed);
 
   async function getSprints() {
     const { reps, faults } = await readReps();

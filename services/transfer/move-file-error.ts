@@ -7,6 +7,7 @@ export const LIMITS = {
   runs: { most: 20_000, excess: 'holds over 20,000 runs' },
   photos: { most: 60_000, excess: 'holds over 60,000 photos' },
   recordBytes: { most: 64 * MB, excess: 'holds over 64 MB of times and notes' },
+  recordLength: { most: 100_000, excess: 'holds a run of over 100,000 characters' },
   entryBytes: { most: 20 * MB, excess: 'holds a single item of over 20 MB' },
 } satisfies Record<string, Limit>;
 

@@ -71,14 +71,18 @@ export function adjustFinish(rep: Rep, frame: number | null, expected: Expectati
   return rep.status === 'saved' ? adjusted : review(adjusted, expected);
 }
 
+export const withoutVoiceprints = (evidence: Evidence): Evidence => ({
+  ...evidence,
+  starts: evidence.starts.map((start) =>
+    start.shout ? { ...start, shout: { ...start.shout, voiceprint: null } } : start,
+  ),
+});
+
 /** Voiceprints were kept only to be learnt from at this moment. */
 export function asSaved(rep: Rep, { byTap }: { byTap: boolean }): Rep {
   const evidence = rep.evidence && {
-    ...rep.evidence,
+    ...withoutVoiceprints(rep.evidence),
     pinned: rep.evidence.pinned || byTap,
-    starts: rep.evidence.starts.map((start) =>
-      start.shout ? { ...start, shout: { ...start.shout, voiceprint: null } } : start,
-    ),
   };
   return { ...rep, evidence, status: 'saved', doubts: [] };
 }

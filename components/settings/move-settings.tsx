@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import { restoreHistory, shareHistory, type MoveSteps } from '@/store/move';
+import { notify } from '@/store/notice-store';
+import { useSprintsStore } from '@/store/sprints-store';
+import { countOf } from '@/utils/count-of';
+
+import { MoveDialog } from './move-dialog';
+import { SettingsRow } from './settings-row';
+
+const MOVE = 'Move to a new phone';
+const RESTORE = 'Restore from a file';
+
+async function share(step: MoveSteps) {
+  await shareHistory(step);
+  return `On the new phone, choose “${RESTORE}”.`;
+}
+
+async function restore(step: MoveSteps) {
+  const counts = await restoreHistory(step);
+  if (!counts) return null;
+  const { added, skipped } = counts;
+  const restored = added > 0 ? `Restored ${countOf(added, 'sprint')}.` : 'Nothing new to restore.';
+  return skipped > 0 ? `${restored} Skipped ${skipped} already here or deleted here.` : restored;
+}
+
+export function MoveSettings() {
+  const reps = useSprintsStore((state) => state.reps.length);
+  const unreadable = useSprintsStore((state) => state.faults.length);
+  const [open, setOpen] = useState<'move' | 'restore' | null>(null);
+  const close = () => setOpen(null);
+  const leftOut = unreadable > 0 ? ` It leaves out ${unreadable} that cannot be read.` : '';
+
+  return (
+    <>
+      <SettingsRow
+        icon="phone-portrait-outline"
+        label={MOVE}
+        onPress={() =>
+          reps > 0 ? setOpen('move') : notify('There are no sprints to move yet.', 'error')
+        }
+      />
+      <SettingsRow icon="download-outline" label={RESTORE} onPress={() => setOpen('restore')} />
+      {open === 'move' && (
+        <MoveDialog
+          title={MOVE}
+          message={`One file holds ${countOf(reps, 'sprint')} with names, notes and photos.${leftOut} Send it to the new phone and restore it there. Anyone who has the file can open it.`}
+          action="Share the file"
+          work={share}
+          onClose={close}
+        />
+      )}
+      {open === 'restore' && (
+        <MoveDialog
+          title={RESTORE}
+          message="Choose the file from your old phone. Its sprints join the ones here, and none is doubled."
+          action="Choose the file"
+          work={restore}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
