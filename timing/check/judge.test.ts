@@ -57,9 +57,9 @@ it.each([
 });
 
 it.each([
-  [{}, {}, 'pass', 'Frames arrive after 45 ms and sound after 15 ms'],
-  [{ ageMs: 400 }, {}, 'fail', 'after 400 ms'],
-  [{}, { ageMs: -60 }, 'fail', 'after -60 ms'],
+  [{}, {}, 'pass', 'Lag: camera 45 ms, microphone 15 ms'],
+  [{ ageMs: 400 }, {}, 'fail', 'camera 400 ms'],
+  [{}, { ageMs: -60 }, 'fail', 'microphone -60 ms'],
   [{}, { pace: 48 / 44.1 }, 'fail', 'slipped 217 ms'],
 ])('judges the clocks of %j and %j', (frames, samples, grade, result) => {
   expect(judgeClocks(camera([60, 60], frames), sound([], samples))).toMatchObject({

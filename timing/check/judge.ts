@@ -80,7 +80,7 @@ export function judgeClocks(camera: CameraTrial, sound: SoundTrial): Finding {
   const chunks = sound.chunks.map(({ value }) => value);
   const stampedNs = chunks[chunks.length - 1].timestampNs - chunks[0].timestampNs;
   const driftMs = Math.abs(toMs(stampedNs - sum(chunks.slice(0, -1).map(durationNs))));
-  const result = `Frames arrive after ${frameMs} ms and sound after ${soundMs} ms`;
+  const result = `Lag: camera ${frameMs} ms, microphone ${soundMs} ms`;
   const advice = 'Restart the phone. Until this passes, do not trust its times.';
   if ([frameMs, soundMs].some((ms) => ms < AGE_MS.least || ms > AGE_MS.most))
     return fail(result, advice);
