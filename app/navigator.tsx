@@ -12,6 +12,7 @@ import type { StackRoutes, TabRoutes } from '@/types/navigation';
 import { CheckScreen } from './screens/check-screen';
 import { HistoryScreen } from './screens/history-screen';
 import { PaywallScreen } from './screens/paywall-screen';
+import { PhoneCheckScreen } from './screens/phone-check-screen';
 import { ProgressScreen } from './screens/progress-screen';
 import { RunDetailScreen } from './screens/run-detail-screen';
 import { SettingsScreen } from './screens/settings-screen';
@@ -52,6 +53,7 @@ export function Navigator({ firstLaunch }: { firstLaunch: boolean }) {
         <Stack.Screen name="Tutorial" component={TutorialScreen} />
         <Stack.Screen name="RunDetail" component={RunDetailScreen} />
         <Stack.Screen name="Check" component={CheckScreen} />
+        <Stack.Screen name="PhoneCheck" component={PhoneCheckScreen} />
         <Stack.Screen
           name="Paywall"
           component={PaywallScreen}

@@ -12,5 +12,6 @@ export type StackRoutes = {
   Tutorial: undefined;
   RunDetail: { id: string };
   Check: { id: string };
+  PhoneCheck: undefined;
   Paywall: undefined;
 };

@@ -17,6 +17,11 @@ export function SettingsScreen() {
         <TimingSettings />
         <SettingsGroup title="Help">
           <SettingsRow
+            icon="pulse-outline"
+            label="Check this phone"
+            onPress={() => navigation.navigate('PhoneCheck')}
+          />
+          <SettingsRow
             icon="play-circle-outline"
             label="Replay tutorial"
             onPress={() => navigation.navigate('Tutorial')}
