@@ -9,13 +9,14 @@ const padded = (bytes) => (Math.floor(bytes / ROW_ALIGNMENT) + 1) * ROW_ALIGNMEN
 
 /** The sensor lies on its side, so an unrotated buffer has the picture's columns as its rows. */
 function write(target, rowStride, pixelStride, source, width, height, upright) {
+  const { data, bytesPerRow, bytesPerSample } = source;
+  const step = upright ? pixelStride : -rowStride;
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const at = upright
-        ? y * rowStride + x * pixelStride
-        : (width - 1 - x) * rowStride + y * pixelStride;
-      target[at] = source.data[y * source.bytesPerRow + x * source.bytesPerSample];
-    }
+    let from = y * bytesPerRow;
+    let to = upright ? y * rowStride : (width - 1) * rowStride + y * pixelStride;
+    if (step === 1 && bytesPerSample === 1) target.set(data.subarray(from, from + width), to);
+    else
+      for (let x = 0; x < width; x++, from += bytesPerSample, to += step) target[to] = data[from];
   }
 }
 

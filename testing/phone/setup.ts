@@ -28,6 +28,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('react-native-nitro-image', () =>
   jest.requireActual('react-native-nitro-image/src/Images'),
 );
+// jest-expo stands in for every other sensor.
+jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 // Metro takes the source. In the CommonJS build, worklets capture the whole of React Native.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
