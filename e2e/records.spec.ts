@@ -81,6 +81,8 @@ test('a note stops at 280 characters and is there after a reload', async ({ page
   await note(page).pressSequentially('So ');
   await page.keyboard.insertText('🏃🏽‍♀️'.repeat(300));
   await expect(page.getByText('280/280')).toBeVisible();
+  await note(page).press('Control+Home');
+  await note(page).pressSequentially('No room');
   await expect.poll(() => storedText(page)).toContain('🏃🏽‍♀️');
 
   await relaunch(page);
@@ -122,7 +124,7 @@ test('Progress and its export follow the filter, and Settings exports everything
   page,
 }) => {
   const runs = [
-    makeRun({ athlete: 'zoë', timeMs: 13_000, note: '=1+1\n"windy", cold', isPbAtSave: true }),
+    makeRun({ athlete: 'zoë', timeMs: 13_000, note: '=1+1\n"windy", cold' }),
     makeRun({ athlete: 'Zoë', timeMs: 13_500, startedAt: '2026-05-03T02:00:00.000Z' }),
     makeRun({ athlete: 'Zoë', distance: 60, timeMs: 8000 }),
     makeRun({ startedAt: '2026-05-04T02:00:00.000Z' }),
@@ -166,6 +168,44 @@ test('settings are remembered, and Delete all data keeps the used quota', async 
   await openTab(page, 'Settings');
   await expect(page.getByRole('switch', { name: 'Start beep' })).not.toBeChecked();
   await expect(page.getByRole('radio', { name: 'High' })).toBeChecked();
+});
+
+test('a history moves to another browser once, and a damaged file changes nothing', async ({
+  page,
+  browser,
+}) => {
+  await openWith(page, 'Settings', [makeRun({ note: 'Tailwind', photoPath: 'a.1.jpg' })]);
+  await button(page, 'Move to a new phone').click();
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Share the file').click();
+  const file = readFileSync(await (await downloading).path());
+
+  const phone = await (await browser.newContext()).newPage();
+  await openWith(phone, 'Settings', [makeRun({ timeMs: 13_000 })]);
+  async function choose(buffer) {
+    const choosing = phone.waitForEvent('filechooser');
+    await button(phone, 'Choose the file').click();
+    await (await choosing).setFiles({ name: 'move.zip', mimeType: 'application/zip', buffer });
+  }
+  const before = await storedText(phone);
+  await button(phone, 'Restore from a file').click();
+  await choose(Buffer.from(file.toString('latin1').replace('12400', '11400'), 'latin1'));
+  await expect(phone.getByText(/damaged or incomplete/)).toBeVisible();
+  await expectAccessible(phone);
+  expect(await storedText(phone)).toBe(before);
+
+  await choose(file);
+  await expect(phone.getByText('Restored 1 sprint.')).toBeVisible();
+  await button(phone, 'Restore from a file').click();
+  await choose(file);
+  await expect(phone.getByText(/Nothing new to restore/)).toBeVisible();
+
+  await openTab(phone, 'History');
+  await expect(historyRows(phone)).toHaveCount(2);
+  await button(phone, /^12.40 seconds, personal best/).click();
+  await expect(phone.getByTestId('photo-line')).toBeVisible();
+  await expect(note(phone)).toHaveValue('Tailwind');
+  await phone.context().close();
 });
 
 test('a damaged run is reported and hides no other', async ({ page }) => {

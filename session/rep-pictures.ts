@@ -12,7 +12,7 @@ import type { Ports } from './ports';
 
 /** Four photos and two films come to 580 KB. */
 export const PHOTO_BYTES = 70_000;
-const FILM_BYTES = 150_000;
+export const FILM_BYTES = 150_000;
 
 /** A crossing that has lost its place among the first `places` by now gets nothing. */
 const giving =

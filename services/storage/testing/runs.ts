@@ -1,6 +1,6 @@
 import { DISTANCES } from '@/constants/distances';
 import { FORMAT_VERSION } from '@/services/storage/format';
-import type { Rep } from '@/types/rep';
+import type { Evidence, Rep } from '@/types/rep';
 
 const MINUTE_MS = 60_000;
 let made = 0;
@@ -35,6 +35,29 @@ export function makeRun(fields: Partial<Rep> = {}): Rep {
     ordinal: null,
     sample: false,
     ...fields,
+  };
+}
+
+/** What one START and one crossing leave behind, with the film of a camera at `fps`. */
+export function evidenceOf({ startedAt, timeMs, travelMs }: Rep, fps: number): Evidence {
+  const atNs = 600_000_000_000;
+  const startMs = atNs / 1e6 - 150 - travelMs;
+  const frames = Math.round(fps / 5);
+  const filmMs = Array.from({ length: frames }, (_, at) => +((at * 1000) / fps - 97.3).toFixed(1));
+  return {
+    epochMs: Date.parse(startedAt) - startMs,
+    starts: [{ kind: 'word', atNs, blackoutEndNs: atNs + 3e9, unclear: false }],
+    crossings: [
+      {
+        ...{ key: 1, atNs: (startMs + timeMs) * 1e6, speedMps: 8.61, direction: 'right' },
+        ...{ size: 0.352, estimated: false, hasPhoto: true, filmMs },
+      },
+    ],
+    stoppedNs: null,
+    startAtNs: atNs,
+    crossingKey: 1,
+    adjustedNs: null,
+    pinned: false,
   };
 }
 
