@@ -6,8 +6,9 @@ const port = Number(process.env.E2E_PORT ?? 8765);
 
 module.exports = defineConfig({
   testDir: 'e2e',
-  // Video and speech run in real time, so parallel tests would starve each other.
-  workers: 1,
+  // Most tests run on a stopped clock, so a busy machine changes no result.
+  fullyParallel: true,
+  workers: '100%',
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -96,7 +96,7 @@ test('a move during a run sounds a warning and puts the Result in doubt', async 
   await rig.set({ pan: 0.2 });
   await rig.crossAt(startS + 7);
   await expect(page.getByText('The camera moved')).toBeVisible();
-  expect((await rig.tones()).map(({ name }) => name)).toEqual(['set', 'go', 'warning']);
+  expect((await rig.tones()).map(({ name }) => name)).toEqual(['set', 'go', 'warning', 'finish']);
 
   await rig.advance(15);
   await expect(button(page, 'Save'), 'it is saved only by a tap').toBeVisible();

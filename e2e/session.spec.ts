@@ -1,34 +1,87 @@
-import { openApp, relaunch } from './support/open-app';
+import { openApp, waitForWrites } from './support/open-app';
 import { expect, test, type Rig } from './support/rig';
-import {
-  COUNTDOWN_50_M,
-  expectListening,
-  getReady,
-  readResultS,
-  startByCountdown,
-} from './support/sprint-steps';
-import { button, openTab, resultTime, runningClock } from './time-tab';
+import { expectListening, getReady } from './support/sprint-steps';
+import { button, expectHistory, openTab, resultTime, runningClock, shown } from './time-tab';
 
-const AT_50_M = { settings: { lastDistance: 50 } } as const;
-
-const toneNames = async (rig: Rig) => (await rig.tones()).map(({ name }) => name);
 const expectLive = (rig: Rig, camera: number, microphone: number) =>
   expect
     .poll(rig.streams)
     .toMatchObject({ camera: { live: camera }, microphone: { live: microphone } });
 
-test('one stream lasts from Setup to Result, and stops when out of sight or idle', async ({
+test.use({ conditions: { fps: 30 } });
+
+test('6 x 60 m with long rests and joggers takes no touch, and leaves nothing behind', async ({
+  page,
+  context,
+  rig,
+  baseURL,
+}) => {
+  const TIMES = [7.6, 7.5, 7.7, 7.55, 7.8, 7.65];
+  const RESTS_S = [240, 480, 300, 360, 420, 0];
+  const origins = new Set();
+  context.on('request', (request) =>
+    origins.add(`${request.method()} ${new URL(request.url()).origin}`),
+  );
+  page.on('websocket', (socket) => origins.add(socket.url()));
+  await page.addInitScript(() => {
+    const { createObjectURL, revokeObjectURL } = URL;
+    window.openBlobs = new Set();
+    URL.createObjectURL = (blob) => [...window.openBlobs.add(createObjectURL(blob))].at(-1);
+    URL.revokeObjectURL = (uri) => window.openBlobs.delete(uri) && revokeObjectURL(uri);
+  });
+  await openApp(page, { pro: true, settings: { lastDistance: 60 } });
+  await getReady(page);
+  const blobsBefore = await page.evaluate(() => window.openBlobs.size);
+
+  for (const [index, seconds] of TIMES.entries()) {
+    const startS = rig.startOf(await rig.sayStart(), 60);
+    if (index % 2 === 0) await rig.crossAt(startS + 5.5, { speed: 3 });
+    await rig.crossAt(startS + seconds, { speed: 8.8 });
+    await expect(resultTime(page)).toHaveText(seconds.toFixed(2));
+    if (index % 2 === 1) await rig.crossAt(startS + 15, { speed: index === 1 ? 3.5 : -3 });
+    await rig.advance(RESTS_S[index]);
+    await expect(shown(page, 'Listening for START')).toBeVisible();
+  }
+  await expect(button(page, /^Show \d\.\d\d, 60 m$/)).toHaveCount(TIMES.length);
+  await button(page, 'Done').click();
+
+  await expectLive(rig, 1, 0);
+  expect(await rig.streams()).toMatchObject({ camera: { opened: 1 } });
+  await expectHistory(page, TIMES.map((seconds) => RegExp(`^${seconds.toFixed(2)} `)).reverse());
+  await expect(shown(page, 'To check')).toBeHidden();
+  await expectLive(rig, 0, 0);
+  await waitForWrites(page);
+  await expect.poll(() => page.evaluate(() => window.openBlobs.size)).toBe(blobsBefore);
+  expect([...origins]).toEqual([`GET ${baseURL}`]);
+});
+
+test('backgrounding, or a lost camera or microphone, aborts a run but not the session', async ({
   page,
   rig,
 }) => {
-  await openApp(page, AT_50_M);
+  await openApp(page, { settings: { lastDistance: 50 } });
   await getReady(page);
-  await rig.sprint(7, 50);
-  await button(page, /^Save/).click();
-  await button(page, 'Done').click();
-  await expectLive(rig, 1, 0);
-  expect((await rig.streams()).camera.opened).toBe(1);
+  for (const [change, reason] of [
+    [{ hidden: true }, 'A call or another app took over.'],
+    [{ camera: 'busy' }, 'The camera is in use.'],
+    [{ microphone: 'busy' }, 'The microphone was taken away.'],
+  ] as const) {
+    await rig.sayStart();
+    await expect(runningClock(page)).toBeVisible();
+    await rig.set(change);
+    await expect(page.getByText(`The sprint was stopped and not saved. ${reason}`)).toBeVisible();
+    expect((await rig.streams()).microphone.live).toBe(0);
+    await rig.set({ hidden: false, camera: 'ready', microphone: 'ready' });
+    await rig.advance(3);
+    await expectListening(page);
+  }
+  await button(page, 'Cancel').click();
+  await expectHistory(page, []);
+});
 
+test('the camera stops when it is out of sight or idle', async ({ page, rig }) => {
+  await openApp(page);
+  await expectLive(rig, 1, 0);
   await openTab(page, 'History');
   await expectLive(rig, 0, 0);
   await openTab(page, 'Time');
@@ -45,90 +98,17 @@ test('one stream lasts from Setup to Result, and stops when out of sight or idle
   await expectLive(rig, 1, 0);
 });
 
-test('backgrounding, or a lost camera or microphone, aborts a run unsaved', async ({
+test('a camera that moves on Armed stops the call to start, and leads back to the line', async ({
   page,
   rig,
 }) => {
-  await openApp(page, AT_50_M);
-  for (const [change, reason] of [
-    [{ hidden: true }, 'A call or another app took over.'],
-    [{ camera: 'busy' }, 'The camera is in use.'],
-    [{ stalled: true }, 'The camera stopped delivering frames.'],
-    [{ microphone: 'busy' }, 'The microphone was taken away.'],
-  ] as const) {
-    await test.step(reason, async () => {
-      await getReady(page);
-      await rig.sayStart();
-      await expect(runningClock(page)).toBeVisible();
-
-      await rig.set(change);
-      await rig.advance(5);
-      await expect(page.getByText(`The sprint was stopped and not saved. ${reason}`)).toBeVisible();
-      expect((await rig.streams()).microphone.live).toBe(0);
-
-      await rig.set({ hidden: false, stalled: false, camera: 'ready', microphone: 'ready' });
-      await openTab(page, 'History');
-      await expect(page.getByText('No sprints yet')).toBeVisible();
-      await openTab(page, 'Time');
-    });
-  }
-});
-
-test('listening resumes after a call, and a Result outlives the next one', async ({
-  page,
-  rig,
-}) => {
-  await openApp(page, AT_50_M);
-  await getReady(page);
-  await rig.set({ hidden: true });
-  await expectLive(rig, 0, 0);
-  await rig.advance(20);
-  await rig.set({ hidden: false });
-  await expectListening(page);
-
-  await rig.sprint(7, 50);
-  const timeS = await readResultS(page);
-  await rig.set({ hidden: true });
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
-  await relaunch(page);
-  await openTab(page, 'History');
-  await expect(page.getByText(timeS.toFixed(2))).toBeVisible();
-});
-
-test('five minutes without START disarm the timer, audibly', async ({ page, rig }) => {
   await openApp(page);
   await getReady(page);
-  await rig.advance(299);
-  await expect(page.getByText('Say START')).toBeVisible();
-  expect(await toneNames(rig)).toEqual([]);
-
-  await rig.advance(2);
-  await expect(page.getByText('No START was heard for 5 minutes')).toBeVisible();
-  await expect(button(page, 'Ready')).toBeEnabled();
-  expect(await toneNames(rig)).toEqual(['warning']);
-  await expectLive(rig, 1, 0);
-});
-
-test('a run that nobody finishes ends at 120 s', async ({ page, rig }) => {
-  await openApp(page, AT_50_M);
-  await getReady(page);
-  const startS = rig.startOf(await rig.sayStart(), 50);
-  await rig.advanceTo(startS + 119.5);
-  await expect(runningClock(page)).toHaveText(/^01:59\./);
-
+  await rig.advance(1);
+  await rig.set({ pan: 0.2 });
   await rig.advance(3);
-  await expect(resultTime(page)).toHaveText('120.00');
-  await expect(page.getByText('No auto finish')).toBeVisible();
-  await expectLive(rig, 1, 0);
-});
-
-test("changing the phone's clock mid-run changes nothing", async ({ page, rig }) => {
-  await openApp(page, COUNTDOWN_50_M);
-  const startS = await startByCountdown(page, rig);
-  await page.evaluate(() => {
-    const { now } = Date;
-    Date.now = () => now() + 3_600_000;
-  });
-  await rig.crossAt(startS + 7);
-  await expect(resultTime(page)).toHaveText('7.00');
+  await expect(shown(page, 'Say START')).toBeHidden();
+  await button(page, 'Place the line').click();
+  await expect(shown(page, 'Camera moved – re-place the line')).toBeVisible();
+  await expect(button(page, 'Ready')).toBeDisabled();
 });

@@ -22,6 +22,7 @@ export async function placeLineAndArm(page: Page) {
 
 export async function saveAndLeave(page: Page) {
   await button(page, /^Save( \(\d+\))?$/).click();
+  await expect(shown(page, 'Saved')).toBeVisible();
   await button(page, 'Done').click();
 }
 
@@ -34,24 +35,27 @@ export async function expectHistory(page: Page, labels: RegExp[]) {
 }
 
 /** Where the runner's yellow vest ends in the photo, and where the line is drawn, from 0 to 1. */
-export async function vestAndLine(page: Page) {
+export async function vestAndLine(page: Page, heading = 1) {
   await expect(page.getByTestId('photo-line')).toBeVisible();
   const line = await page.getByTestId('photo-line').boundingBox();
   return page.getByRole('img', { name: 'Photo finish' }).evaluate(
-    (image, lineCentre) => {
+    (image, { lineCentre, sign }) => {
       const { naturalWidth: width, naturalHeight: height } = image;
       const context = new OffscreenCanvas(width, height).getContext('2d');
       context.drawImage(image, 0, 0);
       const { data } = context.getImageData(0, 0, width, height);
-      let front = 0;
+      let front = -Infinity;
       for (let at = 0; at < data.length; at += 4) {
         if (data[at] > 220 && data[at + 1] > 190 && data[at + 2] < 70)
-          front = Math.max(front, (at / 4) % width);
+          front = Math.max(front, sign * ((at / 4) % width));
       }
       const box = image.getBoundingClientRect();
       const drawn = Math.min(box.width, (box.height * width) / height);
-      return { vestX: front / width, lineX: 0.5 + (lineCentre - box.x - box.width / 2) / drawn };
+      return {
+        vestX: (sign * front) / width,
+        lineX: 0.5 + (lineCentre - box.x - box.width / 2) / drawn,
+      };
     },
-    line.x + line.width / 2,
+    { lineCentre: line.x + line.width / 2, sign: heading },
   );
 }

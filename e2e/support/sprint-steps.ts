@@ -17,11 +17,13 @@ export async function readResultS(page: Page) {
 }
 
 /** For tests that are not about the voice, which saves loading the recogniser. */
-export const COUNTDOWN_50_M = { settings: { lastDistance: 50, startMethod: 'countdown' } } as const;
+export const COUNTDOWN_50_M = {
+  settings: { lastDistance: 50, startMethod: 'countdown', countdownS: 5 },
+} as const;
 
 /** From Setup with `COUNTDOWN_50_M` to Running. Returns the start. */
-export async function startByCountdown(page: Page, rig: Rig) {
+export async function startByCountdown(page: Page, rig: Rig, metres = 50) {
   await placeLineAndArm(page);
   await expect(page.getByText('Set on the low tone')).toBeVisible();
-  return rig.countDown(50);
+  return rig.countDown(metres);
 }

@@ -26,9 +26,11 @@ const CAMERA_ORIGIN_US = 816_047_400;
 /** Sound comes in whole blocks, so that the word falls on the listener's hops alike each time. */
 const BLOCK = SAMPLE_RATE / 100;
 const BLOCK_US = 10_000;
-/** Long waits pass at a few frames a second, except this close to anything that matters. */
+/** Waits pass at a few frames a second, except this close to anything that matters. */
 const FULL_RATE_S = 1.2;
 const SKIM_US = 200_000;
+/** Further than this from anything, at about one. */
+const LONG_WAIT = { beyondS: 5, stepUs: 900_000 };
 /** Enough frames for the app's first camera status. */
 const WARM_UP_S = 0.7;
 const COLOUR = { fullRange: true, matrix: 'bt709', primaries: 'bt709', transfer: 'iec61966-2-1' };
@@ -110,10 +112,12 @@ export function createStage(conditions: Conditions, { quiet, word }: Sounds) {
       while (nowS() < endS - 1 / US_PER_S && !isDone()) {
         runners = runners.filter(({ atS }) => atS > nowS() - 10);
         const moments = [endS, wordEndsS, ...runners.map(({ atS }) => atS)];
+        const awayS = Math.min(...moments.map((momentS) => Math.abs(momentS - nowS())));
         const matters =
-          moments.some((momentS) => Math.abs(momentS - nowS()) < FULL_RATE_S) ||
+          awayS < FULL_RATE_S ||
           runners.some((runner) => isInView(conditions, runner, nowS() + FULL_RATE_S / 2));
-        await step(clock.nowUs() + (matters ? Math.round(US_PER_S / conditions.fps) : SKIM_US));
+        const skimUs = awayS > LONG_WAIT.beyondS ? LONG_WAIT.stepUs : SKIM_US;
+        await step(clock.nowUs() + (matters ? Math.round(US_PER_S / conditions.fps) : skimUs));
       }
     });
     turn = moved.catch(() => {});
