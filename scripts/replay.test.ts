@@ -68,6 +68,40 @@ test('a given start skips the voice, and a sideways file is turned upright', () 
   expect(rest).toMatchObject({ wordEndS: null, startS: -4, doubt: 'too-fast' });
 });
 
+test('--session gives a line for each rep, and a table without --json', () => {
+  const small = convert('small.mp4', '-i', SAMPLE, '-vf', 'scale=180:320,fps=30');
+  const twice = convert('twice.mp4', '-stream_loop', '1', '-i', small, '-c', 'copy');
+  const lines = replay([twice, '--distance=50', '--session', '--json']).stdout.trim().split('\n');
+  const rep = (fromS) => ({
+    startS: expect.closeTo(fromS + 1.7, 0.6),
+    finishS: expect.closeTo(fromS + 8.6, 0.6),
+    timeMs: expect.closeTo(6900, -2),
+    doubt: null,
+    counted: true,
+    others: [],
+  });
+  expect(lines.map((line) => JSON.parse(line))).toEqual([rep(0), rep(9.6)]);
+  expect(replay([twice, '--start-at=2', '--session']).stdout).toMatch(
+    /^Rep +Start +Finish +Time +Counted +Doubt.*\n1 +2\.000 s +8\.6\d+ s +6\.6\d +to check +too-fast/,
+  );
+});
+
+test('an MPEG-TS whose sound starts late keeps both streams on one timeline', () => {
+  const cut = ['-vf', 'scale=180:320,fps=30', '-af', 'atrim=start=0.7'];
+  const late = convert('late.ts', '-i', SAMPLE, ...cut, '-c:v', 'libx264', '-preset', 'ultrafast');
+  expect(Math.abs(report(late, '--distance=50').timeMs - 6900)).toBeLessThan(50);
+});
+
+test('a video that is cut short is refused', () => {
+  const bytes = readFileSync(
+    convert('whole.mp4', '-i', SAMPLE, '-c', 'copy', '-movflags', 'faststart'),
+  );
+  writeFileSync(join(folder, 'cut.mp4'), bytes.subarray(0, bytes.length / 3));
+  const { status, stdout, stderr } = replay([join(folder, 'cut.mp4'), '--start-at=0']);
+  expect({ status, stdout }).toEqual({ status: 1, stdout: '' });
+  expect(stderr).toMatch(/cut\.mp4 is cut short/);
+});
+
 test('finding nothing is not an error', () => {
   const quiet = convert('quiet.mp4', '-i', SAMPLE, '-t', '1');
   expect(Object.values(report(quiet))).toEqual([null, null, null, null, null]);
@@ -80,6 +114,7 @@ test.each(
     [[SAMPLE, '--line=2'], /--line.*0 to 1/],
     [[SAMPLE, '--distance=70'], /--distance.*50, 60/],
     [[SAMPLE, '--start-at='], /--start-at.*number/],
+    [[SAMPLE, '--shout-test=absent.wav'], /absent\.wav: No such file/],
     [[SAMPLE, '--lien=0.5'], /unknown option '--lien/],
     [[SAMPLE], /Install ffmpeg/, { PATH: folder }],
   ].map(([args, cause, env]) => ({ args, cause, env })),

@@ -24,7 +24,7 @@ const flag =
     return parsed.data;
   };
 
-type Flags = Omit<ReplayOptions, 'voiceprints' | 'wholeSession'> & {
+type Flags = Omit<ReplayOptions, 'voiceprints' | 'wholeSession' | 'keepPhotos'> & {
   photo?: string;
   shoutTest?: string;
   session?: boolean;
@@ -36,7 +36,7 @@ async function replay(file: string, flags: Flags) {
   const voiceprints = flags.shoutTest
     ? await learnVoice(fromUser(flags.shoutTest), recogniser)
     : [];
-  const options = { ...flags, voiceprints, wholeSession: flags.session };
+  const options = { ...flags, voiceprints, wholeSession: flags.session, keepPhotos: !!flags.photo };
   const replayed = await replayFile(fromUser(file), options, recogniser);
 
   const photo = replayed.photoOf(mainRep(replayed));

@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useSprintsStore } from '@/store/sprints-store';
 import type { Rep } from '@/types/rep';
 import { athleteLabel } from '@/utils/athlete';
-import { formatDay, formatTimeOfDay } from '@/utils/format-date';
+import { formatShortDate, formatTimeOfDay } from '@/utils/format-date';
 import { formatSeconds } from '@/utils/format-time';
 
 function CheckRow({ rep }: { rep: Rep }) {
@@ -34,7 +34,7 @@ function CheckRow({ rep }: { rep: Rep }) {
           {what}
         </Typography>
         <Typography tone="soft">
-          {formatDay(rep.startedAt)}, {formatTimeOfDay(rep.startedAt)}
+          {formatShortDate(rep.startedAt)}, {formatTimeOfDay(rep.startedAt)}
         </Typography>
       </View>
       <Icon name="chevron-forward" size={18} />

@@ -43,7 +43,7 @@ const WORDINGS: Record<Doubt, Wording> = {
     detail: 'Check that this is you in the photo.',
   },
   'wrong-speed': {
-    title: 'The speed does not fit this time',
+    title: 'The speed does not fit',
     detail: 'It may be someone walking or jogging past.',
   },
   'big-pb': { title: 'A very big PB', detail: 'Check the name, the distance and the photo.' },

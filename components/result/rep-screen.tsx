@@ -71,7 +71,7 @@ export function RepScreen({ rep, aside, onBack, children }: RepScreenProps) {
             onPress={() => setSheet('times')}
           />
         )}
-        <View className="min-h-[150px] grow flex-row gap-2">
+        <View className="min-h-[120px] grow flex-row gap-2">
           <RepPhoto rep={rep} />
           {aside}
         </View>

@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import type { Frame } from '@/types/camera';
 import { packedFrame, packedSize } from '@/utils/packed-frame';
 
-import { inputFrom, runFfmpeg } from './ffmpeg';
+import { runFfmpeg, timedInput } from './ffmpeg';
 import { readBlocks } from './read-blocks';
 
 const FRAME_LOG = /showinfo.* pts: *(-?\d+) .* s:(\d+)x(\d+) /;
@@ -22,10 +22,11 @@ async function nextFrameInfo(lines: AsyncIterator<string[]>) {
 
 /** Yields upright frames with the file's own timestamps. As with a camera, each replaces the last. */
 export async function* decodeVideo(file: string, startS?: number): AsyncGenerator<Frame> {
+  const { input, pts } = timedInput(file, startS);
   // Raw video carries no timestamps, so they are read from the log, one line a frame.
-  const filter = 'scale=out_range=tv,format=yuv420p,settb=AVTB,showinfo=checksum=0';
+  const filter = `scale=out_range=tv,format=yuv420p,settb=AVTB,setpts=${pts},showinfo=checksum=0`;
   const output = ['-an', '-vf', filter, '-fps_mode', 'passthrough', '-f', 'rawvideo', '-'];
-  const { ffmpeg, succeeded } = runFfmpeg([...inputFrom(file, startS), ...output]);
+  const { ffmpeg, succeeded } = runFfmpeg([...input, ...output]);
   let cutShort = false;
   const log = createInterface(ffmpeg.stderr).on(
     'line',

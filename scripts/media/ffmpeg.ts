@@ -43,8 +43,11 @@ export function probe(file: string): { hasVideo: boolean; hasAudio: boolean; sta
   return { ...found, startS: format.start_time };
 }
 
-/** Left to itself, ffmpeg counts an MPEG-TS stream that is read alone from that stream's own zero. */
-export const inputFrom = (file: string, startS?: number) => [
-  ...(startS === undefined ? [] : ['-copyts', '-itsoffset', String(-startS)]),
-  ...['-i', asLocalFile(file)],
-];
+/**
+ * The input flags, and the expression that counts timestamps from the file's first moment. Left to
+ * itself, ffmpeg counts an MPEG-TS stream that is read alone from that stream's own first moment.
+ */
+export const timedInput = (file: string, startS?: number) => ({
+  input: [...(startS === undefined ? [] : ['-copyts']), '-i', asLocalFile(file)],
+  pts: `PTS-round((${startS ?? 0})/TB)`,
+});

@@ -8,8 +8,8 @@ import { flushWatcher } from '@/timing/finish/watcher';
 import { createFramePipeline, processFrame } from '@/timing/frame-pipeline';
 import { isMisfit } from '@/timing/session/fit';
 import { isConfirmed } from '@/timing/session/start';
-import type { Recogniser, Voiceprint } from '@/types/audio';
-import type { Sensitivity } from '@/types/camera';
+import type { AudioChunk, Recogniser, Voiceprint } from '@/types/audio';
+import type { Frame, Sensitivity } from '@/types/camera';
 import type { Start } from '@/types/rep';
 import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
 import type { Caller } from '@/types/start';
@@ -26,6 +26,7 @@ export type ReplayOptions = {
   voiceprints: Voiceprint[];
   /** Otherwise it stops once the first run is settled. */
   wholeSession?: boolean;
+  keepPhotos?: boolean;
 };
 
 const NO_PICTURE = { width: 0, height: 0, fps: 0, lowLight: false };
@@ -44,16 +45,19 @@ function settingsFor({ line, distance, caller, startAt, sensitivity }: ReplayOpt
   return { ...chosen, startMetres, startMethod: 'countdown', countdownS: Math.max(0, startAt) };
 }
 
-/** Runs the app's session over a file, armed from its first moment, with nobody at the phone. */
-export async function replayFile(file: string, options: ReplayOptions, recogniser: Recogniser) {
-  const { hasVideo, hasAudio, startS } = probe(file);
-  const { startAt, voiceprints, wholeSession } = options;
+/** Runs the app's session, armed from the first moment, with nobody at the phone. */
+export async function replayTimeline(
+  timeline: AsyncIterable<Frame | AudioChunk>,
+  options: ReplayOptions,
+  recogniser: Recogniser,
+) {
+  const { startAt, voiceprints, wholeSession, keepPhotos } = options;
   const settings = settingsFor(options);
   const goNs = (startAt ?? 0) * NS_PER_S;
   let nowNs = 0;
   let tickNs = 0;
   let starts: Start[] = [];
-  const given = { settings, recogniser, voiceprints, goNs, nowNs: () => nowNs };
+  const given = { settings, recogniser, voiceprints, keepPhotos, goNs, nowNs: () => nowNs };
   const { session, logbook, listening, photoOf } = createReplaySession(given);
   const reps = () => logbook.store.getState().reps;
 
@@ -80,8 +84,7 @@ export async function replayFile(file: string, options: ReplayOptions, recognise
   await tick();
 
   const pipeline = createFramePipeline();
-  const wanted = { video: hasVideo, audio: hasAudio && startAt === undefined, startS };
-  for await (const item of readTimeline(file, wanted)) {
+  for await (const item of timeline) {
     nowNs = item.timestampNs;
     if (nowNs >= tickNs) await tick();
     const state = session.store.getState();
@@ -104,6 +107,12 @@ export async function replayFile(file: string, options: ReplayOptions, recognise
   await session.settled();
   const finished = reps().filter(({ finishMethod }) => finishMethod === 'auto');
   return { reps: finished.reverse(), starts, settings, photoOf };
+}
+
+export function replayFile(file: string, options: ReplayOptions, recogniser: Recogniser) {
+  const { hasVideo, hasAudio, startS } = probe(file);
+  const wanted = { video: hasVideo, audio: hasAudio && options.startAt === undefined, startS };
+  return replayTimeline(readTimeline(file, wanted), options, recogniser);
 }
 
 export type Replayed = Awaited<ReturnType<typeof replayFile>>;

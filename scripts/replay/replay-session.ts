@@ -15,6 +15,7 @@ type Given = {
   settings: Settings;
   recogniser: Recogniser;
   voiceprints: Voiceprint[];
+  keepPhotos?: boolean;
   nowNs(): number;
   /** When the countdown's go tone sounds. */
   goNs: number;
@@ -24,7 +25,8 @@ const granted = async () => 'granted' as const;
 const permissions = { getPermission: granted, requestPermission: granted };
 
 /** The app's own controller for a Pro user with no earlier runs, on devices that a file feeds. */
-export function createReplaySession({ settings, recogniser, voiceprints, nowNs, goNs }: Given) {
+export function createReplaySession(given: Given) {
+  const { settings, recogniser, voiceprints, keepPhotos, nowNs, goNs } = given;
   const photoUris = new Map<string, string>();
   const frames = new Map<string, Frame>();
   const logbook = createLogbook(createStore(createMemoryBackend(new Map(), photoUris)));
@@ -55,7 +57,7 @@ export function createReplaySession({ settings, recogniser, voiceprints, nowNs, 
     pictures: {
       async encodePhoto(frame) {
         const uri = randomUUID();
-        frames.set(uri, frame);
+        if (keepPhotos) frames.set(uri, frame);
         return uri;
       },
       encodeFilm: async () => 'unseen',
