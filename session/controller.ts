@@ -192,6 +192,7 @@ export function createSession(ports: Ports) {
     reportFrames(event: FrameEvent) {
       if (event.kind === 'status') return camera.takeStatus(event.status);
       if (event.kind === 'moved') return reportMove(event.timestampNs, event.placement);
+      if (event.kind !== 'window') return;
       const crossings = ports.camera.findCrossings(event.window);
       if (get().state !== 'idle') runs.see(crossings);
       else if (get().lineTest?.phase === 'waiting') void rehearsals.see(crossings);

@@ -2,16 +2,23 @@ import type { CameraStatus, Frame, WatchRequest } from '@/types/camera';
 
 import { createWatcher, pauseWatcher, watchFrame, type CrossingWindow } from './finish/watcher';
 import { createMovementMonitor, watchForMove } from './scene/movement';
+import { takeSnapshot } from './scene/snapshot';
 import { createStatusMeter, measureStatus } from './scene/status';
 
 export type FrameEvent =
   | { kind: 'status'; status: CameraStatus }
   | { kind: 'moved'; timestampNs: number; placement: number }
+  | { kind: 'snapshot'; frame: Frame }
   | { kind: 'window'; window: CrossingWindow };
 
 export function createFramePipeline() {
   'worklet';
-  return { watcher: createWatcher(), meter: createStatusMeter(), monitor: createMovementMonitor() };
+  return {
+    watcher: createWatcher(),
+    meter: createStatusMeter(),
+    monitor: createMovementMonitor(),
+    snapshot: 0,
+  };
 }
 
 export type FramePipeline = ReturnType<typeof createFramePipeline>;
@@ -32,6 +39,10 @@ export function processFrame(
     if (window) emit({ kind: 'window', window });
   } else {
     pauseWatcher(pipeline.watcher);
+  }
+  if (request.snapshot && request.snapshot !== pipeline.snapshot) {
+    pipeline.snapshot = request.snapshot;
+    emit({ kind: 'snapshot', frame: takeSnapshot(frame) });
   }
   const status = measureStatus(pipeline.meter, frame);
   if (status) emit({ kind: 'status', status });

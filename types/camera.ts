@@ -57,6 +57,8 @@ export type WatchRequest = FinishLine & {
   watching: boolean;
   /** A new number takes the present view as the one that "camera moved" is judged against. */
   placement: number;
+  /** A new number asks for a copy of the next frame. */
+  snapshot?: number;
 };
 
 export type CameraStatus = {

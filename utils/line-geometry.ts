@@ -1,5 +1,3 @@
-import { clamp } from './statistics';
-
 export type Size = { width: number; height: number };
 
 /** How large the picture is drawn when it is centred in the view and fills it, or fits inside it. */
@@ -11,9 +9,4 @@ export function drawnSize(picture: Size, view: Size, fit: 'cover' | 'contain'): 
 
 export function lineToViewX(lineX: number, pictureWidth: number, viewWidth: number) {
   return viewWidth / 2 + (lineX - 0.5) * pictureWidth;
-}
-
-export function viewXToLine(viewX: number, pictureWidth: number, viewWidth: number) {
-  const visibleX = clamp(viewX, 0, viewWidth);
-  return clamp(0.5 + (visibleX - viewWidth / 2) / pictureWidth, 0, 1);
 }

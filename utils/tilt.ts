@@ -35,6 +35,9 @@ export function tiltAtLine({ x, y, z }: Up, lineX: number): Tilt {
   return { leanDegrees, remedy: leanDegrees > 0 ? 'tip-right' : 'tip-left' };
 }
 
+/** Rounded up, so that a phone that is not level never reads 2°. */
+export const wholeDegrees = ({ leanDegrees }: Tilt) => Math.ceil(Math.abs(leanDegrees));
+
 /** How far out a sprinter's time is, if the line was placed at the feet. */
 export const leanCostMs = (leanDegrees: number) =>
   (1000 * CHEST_HEIGHT_M * Math.abs(Math.tan((leanDegrees * Math.PI) / 180))) / SPRINT_M_PER_S;

@@ -10,15 +10,16 @@ const OPTIONS = [
 ] as const;
 
 const EFFECTS = {
-  start: 'The phone hears the runner late, so the sound’s travel is added to the time.',
-  phone: 'The runner hears the call late, so the sound’s travel is taken off the time.',
+  start: 'You shout from the start. The time that your voice takes to reach the phone is added.',
+  phone:
+    'A coach shouts beside the phone. The time that it takes to reach the runner is taken off.',
 };
 
 export function CallerPicker(props: { value: Caller; onChange(caller: Caller): void }) {
   return (
     <View className="gap-1.5">
-      <Typography variant="label">Who calls START</Typography>
-      <Segmented label="Who calls START" options={OPTIONS} {...props} />
+      <Typography variant="label">Who shouts START</Typography>
+      <Segmented label="Who shouts START" options={OPTIONS} {...props} />
       <Typography tone="soft">{EFFECTS[props.value]}</Typography>
     </View>
   );

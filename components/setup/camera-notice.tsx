@@ -35,11 +35,16 @@ function noticeFor(block: CameraBlock) {
   }
 }
 
+type CameraNoticeProps = {
+  block: CameraBlock;
+  otherChoice: { label: string; onPress(): void } | null;
+};
+
 /** Takes the preview's place, saying why there is no picture and what to do. */
-export function CameraNotice({ block }: { block: CameraBlock }) {
+export function CameraNotice({ block, otherChoice }: CameraNoticeProps) {
   const { title, advice, label, onPress } = noticeFor(block);
   return (
-    <View className="grow justify-center gap-2 bg-surface p-4">
+    <View className="grow justify-center gap-2 rounded-card bg-surface p-4">
       <Typography role="alert" variant="subheading" className="text-center">
         {title}
       </Typography>
@@ -47,6 +52,7 @@ export function CameraNotice({ block }: { block: CameraBlock }) {
         {advice}
       </Typography>
       <Button label={label} onPress={onPress} />
+      {otherChoice && <Button {...otherChoice} variant="quiet" />}
     </View>
   );
 }

@@ -5,49 +5,59 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Icon } from '@/components/ui/icon';
-import { IconButton } from '@/components/ui/icon-button';
 import { sliderAccess } from '@/components/ui/slider-access';
-import { drawnSize, lineToViewX, viewXToLine, type Size } from '@/utils/line-geometry';
+import type { Size } from '@/utils/line-geometry';
+
+import { Magnifier } from './magnifier';
 
 const GRIP_WIDTH = 56;
+const KNOB_SIZE = 44;
+/** Down the picture: about where the lane is, and clear of the ground nearest the phone. */
+const KNOB_AT = 0.72;
 /** Sideways travel that tells a drag from a tap. As much up or down first is a scroll. */
 const DRAG_SLOP = 10;
 const KEY_STEP = 0.01;
 
 type FinishLineControlProps = {
   lineX: number;
-  frame: Size;
-  view: Size;
+  /** The size at which the whole picture is drawn. */
+  picture: Size;
+  magnifiedUri: string | null;
+  onGrab(): void;
+  onRelease(): void;
   onPlace(lineX: number): void;
 };
 
 /** Only a sideways drag that begins on the line moves it. A tap or a scroll changes nothing. */
-export function FinishLineControl({ lineX, frame, view, onPlace }: FinishLineControlProps) {
-  const viewWidth = view.width;
-  const pictureWidth = drawnSize(frame, view, 'cover').width;
-  const placedX = lineToViewX(lineX, pictureWidth, viewWidth);
+export function FinishLineControl(props: FinishLineControlProps) {
+  const { lineX, picture, magnifiedUri, onGrab, onRelease, onPlace } = props;
+  const { width, height } = picture;
+  const placedX = lineX * width;
   const shownX = useSharedValue(placedX);
+  const fingerY = useSharedValue(KNOB_AT * height);
   const grabbedAtX = useSharedValue(0);
   useEffect(() => shownX.set(placedX), [shownX, placedX]);
-
-  const placeAt = (viewX: number) => onPlace(viewXToLine(viewX, pictureWidth, viewWidth));
-  const nudge = (fraction: number) => placeAt(placedX + fraction * pictureWidth);
+  useEffect(() => fingerY.set(KNOB_AT * height), [fingerY, height]);
 
   const drag = Gesture.Pan()
     .activeOffsetX([-DRAG_SLOP, DRAG_SLOP])
     .failOffsetY([-DRAG_SLOP, DRAG_SLOP])
-    .onBegin(({ absoluteX }) => {
+    .onBegin(({ absoluteX, y }) => {
       'worklet';
       grabbedAtX.set(absoluteX);
+      fingerY.set(y);
+      scheduleOnRN(onGrab);
     })
-    .onUpdate(({ absoluteX }) => {
+    .onUpdate(({ absoluteX, y }) => {
       'worklet';
-      shownX.set(Math.min(viewWidth, Math.max(0, placedX + absoluteX - grabbedAtX.get())));
+      shownX.set(Math.min(width, Math.max(0, placedX + absoluteX - grabbedAtX.get())));
+      fingerY.set(Math.min(height, Math.max(0, y)));
     })
-    .onEnd((_, released) => {
+    .onFinalize((_, dragged) => {
       'worklet';
-      if (released) scheduleOnRN(placeAt, shownX.get());
+      if (dragged) scheduleOnRN(onPlace, shownX.get() / width);
       else shownX.set(placedX);
+      scheduleOnRN(onRelease);
     });
 
   const following = useAnimatedStyle(() => ({
@@ -58,40 +68,30 @@ export function FinishLineControl({ lineX, frame, view, onPlace }: FinishLineCon
   return (
     <>
       <GestureDetector gesture={drag} touchAction="pan-y">
-        <Animated.View
-          style={[{ position: 'absolute', width: GRIP_WIDTH, height: '100%' }, following]}
-        >
+        <Animated.View style={[{ position: 'absolute', width: GRIP_WIDTH, height }, following]}>
           <View
-            {...sliderAccess((step) => nudge(step * KEY_STEP))}
+            {...sliderAccess((step) => onPlace(lineX + step * KEY_STEP))}
             aria-label="Finish line"
             aria-valuemin={0}
             aria-valuemax={100}
             aria-valuenow={percent}
             aria-valuetext={`${percent}% from the left`}
-            className="flex-1 items-center justify-end pb-[56px]"
+            className="flex-1 items-center"
           >
             <View
               testID="preview-line"
-              className="absolute inset-y-0 w-[5px] border-x border-canvas/60 bg-danger"
+              className="absolute inset-y-0 w-[4px] border-x border-canvas/40 bg-danger"
             />
-            <View className="h-[56px] w-[56px] items-center justify-center rounded-full border-2 border-ink bg-danger">
-              <Icon name="code" size={26} />
+            <View
+              className="items-center justify-center rounded-full border-2 border-ink bg-danger"
+              style={{ width: KNOB_SIZE, height: KNOB_SIZE, top: KNOB_AT * height - KNOB_SIZE / 2 }}
+            >
+              <Icon name="code" />
             </View>
           </View>
         </Animated.View>
       </GestureDetector>
-      <IconButton
-        icon="caret-back"
-        label="Move the line one pixel left"
-        onPress={() => nudge(-1 / frame.width)}
-        className="absolute bottom-2 left-2 bg-raised"
-      />
-      <IconButton
-        icon="caret-forward"
-        label="Move the line one pixel right"
-        onPress={() => nudge(1 / frame.width)}
-        className="absolute bottom-2 right-2 bg-raised"
-      />
+      {magnifiedUri && <Magnifier uri={magnifiedUri} picture={picture} x={shownX} y={fingerY} />}
     </>
   );
 }

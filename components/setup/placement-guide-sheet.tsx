@@ -6,9 +6,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { Typography } from '@/components/ui/typography';
 import type { Distance } from '@/constants/distances';
 
+import { NumberedSteps } from './numbered-steps';
+
 const STEPS = [
-  'Stand the phone level with the finish line and square to your lane.',
+  'Stand the phone in line with the finish and square to your lane.',
   'Keep it upright and steady, 3 to 5 m from the lane, with the whole runner in view.',
+  'Turn it until the level in the picture is green.',
   'Drag the red line onto the finish line where it crosses your lane.',
 ];
 
@@ -38,14 +41,7 @@ export function PlacementGuideSheet({
           <PlacePhoneDrawing />
         </Svg>
       </View>
-      {STEPS.map((step, index) => (
-        <View key={step} className="flex-row gap-3">
-          <Typography variant="label" tone="soft">
-            {index + 1}
-          </Typography>
-          <Typography className="flex-1">{step}</Typography>
-        </View>
-      ))}
+      <NumberedSteps steps={STEPS} />
       <Typography variant="label">
         The {distance} m start {STARTS[distance]}
       </Typography>

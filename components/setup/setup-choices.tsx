@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Chip } from '@/components/ui/chip';
 import { DistancePicker } from '@/components/ui/distance-picker';
 import { SelectButton } from '@/components/ui/select-button';
-import { sampleSprint } from '@/services/sample/sample-sprint';
-import { session, useSession, useSetup } from '@/store/session-store';
-import { describeStartChoice } from '@/utils/start-wording';
+import { session, useSetup } from '@/store/session-store';
+import { nameStartChoice } from '@/utils/start-wording';
 
 import { AthleteField, RecentAthletes } from './athlete-field';
 import { StartOptionsSheet } from './start-options-sheet';
@@ -15,7 +13,6 @@ const changeAthlete = (lastAthlete: string | null) => session.changeSetup({ last
 
 export function SetupChoices() {
   const setup = useSetup();
-  const onSample = useSession((state) => state.sample !== null);
   const [choosingStart, setChoosingStart] = useState(false);
   return (
     <>
@@ -29,19 +26,12 @@ export function SetupChoices() {
         </View>
         <SelectButton
           label="Start options"
-          value={describeStartChoice(setup)}
+          value={nameStartChoice(setup)}
           onPress={() => setChoosingStart(true)}
           className="min-w-[10.25rem] flex-1"
         />
       </View>
       <RecentAthletes value={setup.lastAthlete} onChange={changeAthlete} />
-      {sampleSprint && (
-        <Chip
-          icon={onSample ? 'videocam' : 'play'}
-          label={onSample ? 'Use my camera' : 'Try a sample sprint'}
-          onPress={() => session.chooseSample(!onSample)}
-        />
-      )}
       {choosingStart && <StartOptionsSheet onClose={() => setChoosingStart(false)} />}
     </>
   );

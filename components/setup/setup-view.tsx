@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useFreeSprintsLeft } from '@/store/pro-store';
-import { useSetup } from '@/store/session-store';
+import { useSession, useSetup } from '@/store/session-store';
 import { countOf } from '@/utils/count-of';
 
 import { CameraPreview } from './camera-preview';
@@ -14,6 +14,9 @@ import { PlacementGuideSheet } from './placement-guide-sheet';
 import { ReadyButton } from './ready-button';
 import { SceneWarnings } from './scene-warnings';
 import { SetupChoices } from './setup-choices';
+import { ShoutTestOffer } from './shout-test-offer';
+import { ShoutTestSheet } from './shout-test-sheet';
+import { useTilt } from './use-tilt';
 
 function HeaderActions() {
   const left = useFreeSprintsLeft();
@@ -37,6 +40,9 @@ function HeaderActions() {
 
 /** While a sprint covers it, only the camera stays. */
 export function SetupView({ covered }: { covered: boolean }) {
+  const { lastLineX } = useSetup();
+  const aiming = useSession(({ camera, sample }) => camera.active && !sample);
+  const tilt = useTilt(lastLineX, aiming && !covered);
   return (
     <View aria-hidden={covered} className="flex-1">
       <KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -45,12 +51,14 @@ export function SetupView({ covered }: { covered: boolean }) {
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow gap-2 px-4"
           >
+            {!covered && <ShoutTestOffer />}
             {!covered && <SceneWarnings />}
-            <CameraPreview covered={covered} />
+            <CameraPreview covered={covered} tilt={tilt} />
             {!covered && <SetupChoices />}
           </ScrollView>
-          {!covered && <ReadyButton />}
+          {!covered && <ReadyButton tilt={tilt} />}
           <LineTestSheet />
+          <ShoutTestSheet />
         </Screen>
       </KeyboardAvoidingView>
     </View>

@@ -8,8 +8,8 @@ import { Typography } from '@/components/ui/typography';
 import { DEFAULT_COUNTDOWN_S, MAX_COUNTDOWN_S } from '@/constants/countdown';
 import { MAX_START_METRES, PRESET_START_METRES } from '@/constants/distances';
 import { session, useSetup } from '@/store/session-store';
-import { typedMetresSchema } from '@/utils/start-metres';
-import { describeWait } from '@/utils/start-wording';
+import { roundMetres, typedMetresSchema } from '@/utils/start-metres';
+import { describeGo, describeWait } from '@/utils/start-wording';
 
 import { CallerPicker } from './caller-picker';
 
@@ -26,7 +26,7 @@ const WAITS = [WALK, DEFAULT_COUNTDOWN_S, 30, 60, 120, MAX_COUNTDOWN_S].map((val
 
 function StartMetresField() {
   const { lastDistance, startMetres } = useSetup();
-  const [opening] = useState(startMetres[lastDistance]);
+  const [opening] = useState(roundMetres(startMetres[lastDistance]));
   const [typed, setTyped] = useState(String(opening));
 
   function change(text: string) {
@@ -45,7 +45,7 @@ function StartMetresField() {
       error={
         valid
           ? undefined
-          : `Enter a number from 0 to ${MAX_START_METRES}. Until then it stays ${opening}.`
+          : `Enter a number from 0 to ${MAX_START_METRES}, such as 112.5. Until then it stays ${opening}.`
       }
       inputMode="decimal"
       selectTextOnFocus
@@ -80,8 +80,7 @@ export function StartOptionsSheet({ onClose }: { onClose(): void }) {
             }
           />
           <Typography tone="soft">
-            A low tone says set and a high one go. Turn the volume up. The sound’s travel is taken
-            off the time.
+            {describeGo(setup)} A low tone says set and a high one go, so turn the volume up.
           </Typography>
         </View>
       )}

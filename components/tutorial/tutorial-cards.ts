@@ -10,7 +10,7 @@ import {
 export const STEP_CARDS = [
   {
     title: 'Place the phone at the finish',
-    text: 'Stand it upright and steady, level with the finish line, 3 to 5 m from your lane and facing it.',
+    text: 'Stand it upright and steady, in line with the finish, 3 to 5 m from your lane and facing it.',
     Drawing: PlacePhoneDrawing,
   },
   {
@@ -19,8 +19,8 @@ export const STEP_CARDS = [
     Drawing: DragLineDrawing,
   },
   {
-    title: 'Rest, then tap Ready',
-    text: 'Ready lasts 5 minutes, so take your rest before you tap it. Then walk to the start.',
+    title: 'Tap Ready',
+    text: 'Then walk to the start. After your first sprint it keeps listening, so a whole session needs no touch.',
     Drawing: ReadyDrawing,
   },
   {
@@ -30,7 +30,7 @@ export const STEP_CARDS = [
   },
   {
     title: 'Sprint through the line',
-    text: 'The camera stops the clock on your torso. Your time and photo finish are waiting when you walk back.',
+    text: 'The camera stops the clock on your torso. The phone says your time, and keeps the photo finish.',
     Drawing: SprintThroughDrawing,
   },
 ];

@@ -66,10 +66,9 @@ function isAgreed(frame: Frame, stable: Feature[], shift: Shift) {
 /** Where the view is now, or null if it cannot be found. One feature is searched for at a time. */
 function locate(tracker: ShiftTracker, frame: Frame): Shift | null {
   'worklet';
-  const lastSeen = tracker.features.filter(({ isStable }) => isStable);
-  const stable = lastSeen.length < QUORUM ? tracker.features : lastSeen;
+  const stable = tracker.features.filter(({ isStable }) => isStable);
   const origin = { x: 0, y: 0 };
-  const anchors = matching(frame, stable, origin).length;
+  const anchors = matching(frame, tracker.features, origin).length;
   if (anchors >= Math.max(2, ANCHOR_SHARE * stable.length)) return origin;
   if (stable.length < QUORUM) return null;
   const step = Math.max(1, Math.round(SEARCH_STEP * frame.width));

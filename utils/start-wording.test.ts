@@ -1,0 +1,19 @@
+import { PRESET_START_METRES } from '@/constants/distances';
+import { DEFAULT_SETTINGS } from '@/types/settings';
+
+import { describeGo, nameStartChoice } from './start-wording';
+
+it('says whether a countdown leaves time to walk to the start', () => {
+  expect([null, 5].map((countdownS) => describeGo({ ...DEFAULT_SETTINGS, countdownS }))).toEqual([
+    'Go sounds 1:50 min after Ready: time enough to walk 100\u00A0m.',
+    'Go sounds 5 s after Ready: too soon to walk 100\u00A0m.',
+  ]);
+});
+
+it('names the distance to the start only once it is changed, and to a tenth of a metre', () => {
+  const startMetres = { ...PRESET_START_METRES, 100: 99.1234567 };
+  expect([DEFAULT_SETTINGS, { ...DEFAULT_SETTINGS, startMetres }].map(nameStartChoice)).toEqual([
+    'I shout START',
+    'I shout START, 99.1\u00A0m away',
+  ]);
+});
