@@ -81,7 +81,7 @@ test('--session gives a line for each rep, and a table without --json', () => {
     others: [],
   });
   expect(lines.map((line) => JSON.parse(line))).toEqual([rep(0), rep(9.6)]);
-  expect(replay([twice, '--start-at=2', '--session']).stdout).toMatch(
+  expect(replay([small, '--start-at=2', '--session']).stdout).toMatch(
     /^Rep +Start +Finish +Time +Counted +Doubt.*\n1 +2\.000 s +8\.6\d+ s +6\.6\d +to check +too-fast/,
   );
 });

@@ -36,6 +36,7 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
   const { ports, get, set, now } = core;
   const pictures = createRepPictures(ports);
   let heard: Heard[] = [];
+  let latestStart: Start | null = null;
   let openIds: string[] = [];
   let unclaimed: Crossing[] = [];
   let crossingsSeen = 0;
@@ -47,6 +48,7 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
 
   function begin(start: Start) {
     heard = addConfirmed(heard, start);
+    latestStart = start;
     reps.savePending();
     const startMonotonicNs = startNsOf(start, core.nextSetup());
     set({ state: 'running', startMonotonicNs, countdown: null, shownId: null });
@@ -110,7 +112,7 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
 
   function hear(shout: Shout, confirmed: boolean) {
     const { state, countdown, limit, armedAt } = get();
-    const afterGoTone = state === 'running' && heard.at(-1)?.start.kind === 'tone';
+    const afterGoTone = state === 'running' && latestStart?.kind === 'tone';
     if (countdown || afterGoTone || announcer.isOwnSpeech(shout)) return;
     if (limit && state !== 'running') return confirmed ? announcer.refuse(limit) : undefined;
 
@@ -141,10 +143,13 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
 
   /** By Stop or the timeout. A crossing from before it that is reported later still counts. */
   function end(stoppedNs: number, cause: 'stop' | 'timeout') {
-    const fromNs = spentUntilNs(openReps());
-    const starts = possibleStarts(heard).filter((one) => isConfirmed(one) && one.atNs > fromNs);
-    const start = starts.at(-1);
+    const start = latestStart;
     if (!start) return;
+    const fromNs = spentUntilNs(openReps());
+    const earlier = possibleStarts(heard).filter(
+      (one) => isConfirmed(one) && one.atNs > fromNs && one.atNs < start.atNs,
+    );
+    const starts = [...earlier, start];
     const evidence = {
       ...{ epochMs, starts, stoppedNs, crossings: [], pinned: false },
       ...showing({ start, crossing: null }),
