@@ -9,6 +9,7 @@ import type { FrameEvent } from '@/timing/frame-pipeline';
 import type { CameraFault, WatchRequest } from '@/types/camera';
 
 import { createFrameWorklet, type FrameMessage, type FrameOrders } from './frame-worklet';
+import { joinParcels, type Parcel } from './window-parcels';
 
 const NS_PER_TICK = Platform.OS === 'ios' ? NS_PER_S : 1;
 
@@ -46,6 +47,7 @@ export function createFrameLink(firstRequest: WatchRequest) {
     const checkStamp = createStampCheck();
     let inDoubt = true;
     const held: FrameEvent[] = [];
+    const parcels: Parcel[] = [];
 
     function fail(fault: CameraFault) {
       close();
@@ -67,11 +69,17 @@ export function createFrameLink(firstRequest: WatchRequest) {
       }
     }
 
+    function takeParcel(parcel: Parcel) {
+      parcels.push(parcel);
+      if (parcel.isLast) held.push({ kind: 'window', window: joinParcels(parcels.splice(0)) });
+    }
+
     stream++;
     leadNs = null;
     receive = (message) => {
       if (message.kind === 'fault') return fail(message.fault);
       if (message.kind === 'pulse') takePulse(message.cameraNs);
+      else if (message.kind === 'parcel') takeParcel(message.parcel);
       else held.push(message.event);
       if (receive && !inDoubt) held.splice(0).forEach((event) => listener.onEvent(event));
     };

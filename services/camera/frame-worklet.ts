@@ -8,7 +8,10 @@ import {
   type FrameEvent,
   type FramePipeline,
 } from '@/timing/frame-pipeline';
+import type { CrossingWindow } from '@/timing/finish/watcher';
 import type { CameraFault, Frame, Plane, WatchRequest } from '@/types/camera';
+
+import { type Parcel, takeParcel } from './window-parcels';
 
 // The worklets here are at module level, each before its callers: a worklet captures what it uses
 // when it is defined, and React Compiler rewrites those inside a component or hook.
@@ -27,9 +30,16 @@ export type FrameMessage =
   /** A timestamp on the camera's own clock, for the app's thread to hold against the timeline. */
   | { kind: 'pulse'; cameraNs: number }
   | { kind: 'event'; event: FrameEvent }
+  | { kind: 'parcel'; parcel: Parcel }
   | { kind: 'fault'; fault: CameraFault };
 
-type ThreadState = { stream: number; lastNs: number; pulseNs: number; pipeline: FramePipeline };
+type ThreadState = {
+  stream: number;
+  lastNs: number;
+  pulseNs: number;
+  pipeline: FramePipeline;
+  unsent: CrossingWindow[];
+};
 
 /** Captured values are copies, so what must last from frame to frame lives on the runtime. */
 function threadState(stream: number): ThreadState {
@@ -38,7 +48,13 @@ function threadState(stream: number): ThreadState {
   if (runtime.sprintFrameState?.stream !== stream) {
     // The pipeline outlasts a stop, so that a phone moved in the meantime is noticed.
     const pipeline = runtime.sprintFrameState?.pipeline ?? createFramePipeline();
-    runtime.sprintFrameState = { stream, lastNs: -Infinity, pulseNs: -Infinity, pipeline };
+    runtime.sprintFrameState = {
+      stream,
+      lastNs: -Infinity,
+      pulseNs: -Infinity,
+      pipeline,
+      unsent: [],
+    };
   }
   return runtime.sprintFrameState;
 }
@@ -94,7 +110,11 @@ function takeFrame(
   if (orders.leadNs === null) return;
   const picture = viewFrame(frame, cameraNs - orders.leadNs);
   if (!picture) return send({ kind: 'fault', fault: 'unsupported' });
-  processFrame(state.pipeline, picture, orders.request, (event) => send({ kind: 'event', event }));
+  processFrame(state.pipeline, picture, orders.request, (event) => {
+    if (event.kind === 'window') state.unsent.push(event.window);
+    else send({ kind: 'event', event });
+  });
+  if (state.unsent.length > 0) send({ kind: 'parcel', parcel: takeParcel(state.unsent) });
 }
 
 export function createFrameWorklet(

@@ -5,13 +5,18 @@ export type FrameStore = {
   /** Oldest first. */
   frames: Frame[];
   spare: Frame[];
+  /** Those that a window also holds, whose buffers must therefore stay as they are. */
+  lent: Set<Frame>;
   capacity: number;
   /** Only every `rowStep`-th row is kept. */
   rowStep: number;
 };
 
 /** The moments around which frames are kept densest, and how far that density reaches. */
-export type Focus = { momentsNs: number[]; reachNs: number; falloff: number };
+export type Focus = { momentsNs: number[]; reachNs: number };
+
+/** Far from the focus, frames are kept this many times further apart than at it. */
+const MAX_THINNING = 25;
 
 function blankPlane({ bytesPerRow, bytesPerSample }: Plane, columns: number, rows: number): Plane {
   'worklet';
@@ -50,17 +55,18 @@ function copyFrame(frame: Frame, target: Frame, rowStep: number): Frame {
 }
 
 /** The frame whose loss leaves the smallest gap for its distance from the focus; never an end. */
-function leastNeeded(frames: Frame[], { momentsNs, reachNs, falloff }: Focus): number {
+function leastNeeded(frames: Frame[], { momentsNs, reachNs }: Focus): number {
   'worklet';
   let choice = 0;
   let least = Infinity;
   for (let i = 1; i < frames.length - 1; i++) {
-    let awayNs = Infinity;
+    const { timestampNs } = frames[i];
+    let thinning = MAX_THINNING;
     for (let m = 0; m < momentsNs.length; m++) {
-      awayNs = Math.min(awayNs, Math.abs(frames[i].timestampNs - momentsNs[m]));
+      const away = (timestampNs - momentsNs[m]) / reachNs;
+      if (1 + away * away < thinning) thinning = 1 + away * away;
     }
-    const gapNs = frames[i + 1].timestampNs - frames[i - 1].timestampNs;
-    const need = gapNs / (1 + (awayNs / reachNs) ** falloff);
+    const need = (frames[i + 1].timestampNs - frames[i - 1].timestampNs) / thinning;
     if (need < least) {
       least = need;
       choice = i;
@@ -75,33 +81,31 @@ export function createStore(frame: Frame, rowStep: number, maxFrames: number, ma
   const first = blankFrame(frame, rowStep);
   const bytes = first.luma.data.length + first.cb.data.length + first.cr.data.length;
   const capacity = Math.max(1, Math.min(maxFrames, Math.floor(maxBytes / bytes)));
-  const store: FrameStore = { frames: [], spare: [first], capacity, rowStep };
+  const store: FrameStore = { frames: [], spare: [first], lent: new Set(), capacity, rowStep };
   return store;
 }
 
-export function forgetUnless(
-  { frames, spare }: FrameStore,
-  isWanted: (timestampNs: number) => boolean,
-) {
+function forget({ frames, spare, lent }: FrameStore, index: number) {
   'worklet';
-  for (let i = frames.length - 1; i >= 0; i--) {
-    if (!isWanted(frames[i].timestampNs)) spare.push(frames.splice(i, 1)[0]);
-  }
+  const [frame] = frames.splice(index, 1);
+  if (!lent.delete(frame)) spare.push(frame);
+}
+
+export function forgetBefore(store: FrameStore, timestampNs: number) {
+  'worklet';
+  while (store.frames.length > 0 && store.frames[0].timestampNs < timestampNs) forget(store, 0);
 }
 
 export function keepFrame(store: FrameStore, frame: Frame, focus: Focus) {
   'worklet';
   const { frames, spare, capacity, rowStep } = store;
-  if (frames.length === capacity) spare.push(frames.splice(leastNeeded(frames, focus), 1)[0]);
+  if (frames.length === capacity) forget(store, leastNeeded(frames, focus));
   frames.push(copyFrame(frame, spare.pop() ?? blankFrame(frame, rowStep), rowStep));
 }
 
-/** Copies of at most `count` of the frames, thinned away from the focus. */
-export function copyThinned(frames: Frame[], count: number, focus: Focus): Frame[] {
+/** Hands frames on without copying them, which would hold up the camera. */
+export function lendFrames({ lent }: FrameStore, frames: Frame[]): Frame[] {
   'worklet';
-  const chosen = frames.slice();
-  while (chosen.length > count) chosen.splice(leastNeeded(chosen, focus), 1);
-  const copies = [];
-  for (const frame of chosen) copies.push(copyFrame(frame, blankFrame(frame, 1), 1));
-  return copies;
+  for (const frame of frames) lent.add(frame);
+  return frames.slice();
 }

@@ -1,16 +1,27 @@
 import { median, spreadEvenly } from '@/utils/statistics';
 
+import { type ForegroundMask, HIDDEN } from './foreground-mask';
 import type { Overlay, Placed } from './overlay';
 import type { Grid } from './picture';
 
 const SHOTS = 7;
 /** Shots are compared in pairs this far apart, so that even a walker has moved between them. */
 const PAIR_DISTANCE = 3;
-/** Limbs move, so a shot need fill only this much of the figure to have the figure in it. */
+/** Limbs move, so a shot need fill only this much of the core to have the body in it. */
 const MIN_FILLED = 0.45;
 
+/** Someone else may have stepped into the place. */
+function isOtherColour(
+  { picture: a, contrast }: ForegroundMask,
+  { picture: b }: ForegroundMask,
+  at: number,
+) {
+  const light = Math.abs(a.light[at] - b.light[at]);
+  return light + Math.abs(a.blue[at] - b.blue[at]) + Math.abs(a.red[at] - b.red[at]) > contrast[at];
+}
+
 /**
- * The share of a figure's place that is scenery again once the track has moved off it, and was
+ * The share of a detection's place that is scenery again once the track has moved off it, and was
  * scenery before the track came. It is high for anything that travels, and low for the marks that a
  * knock or a change of light leaves on the scenery, since those stay where they are.
  */
@@ -32,18 +43,19 @@ export function vacatedShare(
       const at = Math.floor(cell / columns) * grid.columns + column;
       const isStillCovered = Math.abs(moved) < centre && inCore.has(cell + moved);
       if (isStillCovered || column < 0 || column >= grid.columns) continue;
+      if (own.mask.contrast[at] === HIDDEN || other.mask.contrast[at] === HIDDEN) continue;
       expected += overlay.solid[cell];
-      if (!own.silhouette.contrast[at]) continue;
+      if (!own.mask.contrast[at]) continue;
       filled++;
-      if (!other.silhouette.contrast[at]) empty++;
+      if (!other.mask.contrast[at] || isOtherColour(own.mask, other.mask, at)) empty++;
     }
     return expected > 0 ? [empty / Math.max(filled, MIN_FILLED * expected)] : [];
   };
   const shots = spreadEvenly(placed, SHOTS, ({ column }) => column);
   const distance = Math.min(PAIR_DISTANCE, shots.length >> 1);
-  const shares = shots.slice(distance).map((later, i) => {
+  const shares = shots.slice(distance).flatMap((later, i) => {
     const both = [...leftEmpty(shots[i], later), ...leftEmpty(later, shots[i])];
-    return both.length > 0 ? Math.min(...both) : 0;
+    return both.length > 0 ? Math.min(...both) : [];
   });
   return median(shares);
 }

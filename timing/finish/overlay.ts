@@ -1,17 +1,17 @@
-import type { Silhouette } from './backdrop';
+import { type ForegroundMask, HIDDEN } from './foreground-mask';
 import type { Grid } from './picture';
 
-/** A silhouette, and the column and row offset at which the runner is in it. */
-export type Placed = { silhouette: Silhouette; column: number; lift: number };
+/** A mask, and the column and row offset at which the runner is in it. */
+export type Placed = { mask: ForegroundMask; column: number; lift: number };
 
 /**
- * Silhouettes laid over each other moving with the runner, who faces the higher columns. The torso
+ * ForegroundMasks laid over each other moving with the runner, who faces the higher columns. The torso
  * stays solid while limbs, leaves and shake fade.
  */
 export type Overlay = {
   columns: number;
   rows: number;
-  /** The column on which the silhouettes were placed. */
+  /** The column on which the masks were placed. */
   centre: number;
   /** In what share of the shots that show a cell it was not scenery. */
   solid: Float32Array;
@@ -25,9 +25,11 @@ export function layOver(placed: Placed[], grid: Grid, direction: number, reach: 
   const columns = 2 * reach + 1;
   const solid = new Float32Array(columns * rows);
   const contrast = new Float32Array(columns * rows);
+  const hidden = new Uint8Array(columns * rows);
   const shown = new Uint8Array(columns);
-  for (const { silhouette, column, lift } of placed) {
-    const { span, contrast: source } = silhouette;
+  const covered = HIDDEN;
+  for (const { mask, column, lift } of placed) {
+    const { span, contrast: source } = mask;
     const origin = Math.round(column);
     const [from, until] = [
       Math.max(span.from, origin - reach),
@@ -37,17 +39,25 @@ export function layOver(placed: Placed[], grid: Grid, direction: number, reach: 
     for (let i = 0; i < until - from; i++) shown[first + direction * i]++;
     for (let row = Math.max(0, -lift); row < Math.min(rows, rows - lift); row++) {
       const start = (row + lift) * grid.columns;
-      let cell = row * columns + first;
-      for (let at = start + from, end = start + until; at < end; at++, cell += direction) {
-        if (source[at] === 0) continue;
-        solid[cell]++;
-        contrast[cell] += source[at];
+      const base = row * columns + first - direction * (start + from);
+      for (let at = start + from, end = start + until; at < end; at++) {
+        const value = source[at];
+        if (value === 0) continue;
+        const cell = base + direction * at;
+        if (value === covered) {
+          hidden[cell]++;
+        } else {
+          solid[cell]++;
+          contrast[cell] += value;
+        }
       }
     }
   }
-  for (let cell = 0; cell < solid.length; cell++) {
-    // What only one shot shows cannot be told from a limb.
-    const count = Math.max(shown[cell % columns], 2);
+  for (let cell = 0; cell < columns * rows; cell++) {
+    if (solid[cell] === 0) continue;
+    // What only a few shots show cannot be told from a limb.
+    const all = shown[cell % columns];
+    const count = Math.max(all - hidden[cell], all / 2, 2);
     solid[cell] /= count;
     contrast[cell] /= count;
   }

@@ -1,105 +1,125 @@
 import { NS_PER_S } from '@/constants/time';
 import type { Crossing } from '@/types/camera';
-import { clamp, leastBy } from '@/utils/statistics';
+import { leastBy, mean, sum } from '@/utils/statistics';
 
-import { findFigure } from './figure';
-import { measurePassage, type Passage } from './passage';
+import type { Detection } from './detection';
 import { choosePhoto, prepareFilm } from './photo';
-import { withoutShade } from './shadow';
-import { type Shot, steadyShots } from './steady';
-import { findTrack, surveyShots } from './track';
+import type { Shot } from './shot';
+import { stabilise } from './stabilise';
+import { survey } from './survey';
+import { measureTrack, type Track } from './track';
 import type { CrossingWindow } from './watcher';
 
-/** A runner in the far lane is a fifth of the frame's height, and a passer-by beyond it far less. */
-const MIN_HEIGHT_SHARE = 0.11;
+const BODY_HEIGHT_M = 1.72;
 /** In frame heights a second: less than a walker in the far lane. */
 const MIN_SPEED = 0.08;
 /** A close measurement must confirm the speed that it set out from, within this share. */
 const SPEED_AGREEMENT = 0.18;
-const ATTEMPTS = 3;
-const BODY_HEIGHT_M = 1.72;
 
 // In body heights, or body heights a second.
 const MAX_SCATTER = 0.07;
-/** The height is a share of the frame's. No torso measured is deeper than a quarter. */
-const LIMB = { depth: 0.33, scatter: 0.02, heightShare: 0.3 };
+/** The size is a share of the frame's height. No torso measured is deeper than a quarter. */
+const LIMB = { depth: 0.33, scatter: 0.02, size: 0.3 };
 /** Twice the world record, which leaves room for a height measured short. */
 const MAX_SPEED = 14;
-/** How far the middle of a body can be from the front of its chest. */
-const MAX_AHEAD = 0.25;
+/** A walker can stop at once, and a runner loses no more than this much speed in a second. */
+const WALKING_SPEED = 1.2;
+const MAX_BRAKING = 4;
+/** How far the middle of a body is from the front of its chest. */
+const AHEAD = { usual: 0.08, most: 0.3 };
 /** How far off the line the runner may be in a sharp photo before a coarser one is preferred. */
 const PHOTO_TOLERANCE = 0.06;
+/** A time is an estimate past this standard error, or with no shot this near it. */
+const SURE = { errorS: 0.005, unseenS: 0.1, leastScatter: 0.008, shots: 3 };
 
-function findPassage(window: CrossingWindow, shots: Shot[], line: number): Passage | null {
-  const { peakNs, fromNs, untilNs, rowStep, height } = window;
-  const [from, until] = [(fromNs - peakNs) / NS_PER_S, (untilNs - peakNs) / NS_PER_S];
-  let survey = surveyShots(shots, line, rowStep);
-  let track = findTrack(survey, line, from, until);
-  for (let attempt = 0; track && attempt < ATTEMPTS; attempt++) {
-    const figure = findFigure(survey, track, line);
-    if (!figure || figure.height * rowStep < MIN_HEIGHT_SHARE * height) return null;
-    const passage = measurePassage(shots, figure, line, rowStep);
-    if (!passage && figure.isShaded) {
-      // A shadow that falls towards the camera can be larger than its runner.
-      const { backdrop, silhouettes } = survey;
-      survey = { backdrop, silhouettes: silhouettes.map((one) => withoutShade(one, backdrop)) };
-      track = findTrack(survey, line, from, until);
-      continue;
-    }
-    if (!passage || Math.abs(passage.track.speed) < MIN_SPEED * height) return null;
-    const agrees = Math.abs(passage.track.speed / track.speed - 1) <= SPEED_AGREEMENT;
-    if (agrees && passage.scatter <= MAX_SCATTER) return passage;
-    track = passage.track;
+type Scene = { window: CrossingWindow; shots: Shot[]; line: number };
+
+/** Whether a detection may reach the line in the window's span, and is worth measuring. */
+function isDue({ trajectory: { x, speed }, height }: Detection, { window, line }: Scene) {
+  const middleNs = window.peakNs + ((line - x) / speed) * NS_PER_S;
+  const slackNs = ((AHEAD.most * height * window.rowStep) / Math.abs(speed)) * NS_PER_S;
+  return middleNs > window.fromNs - slackNs / 2 && middleNs < window.untilNs + slackNs;
+}
+
+function follow(detection: Detection, others: Detection[], scene: Scene): Track | null {
+  let { trajectory } = detection;
+  for (let attempt = 0; attempt < 2; attempt++) {
+    const guess = { ...detection, trajectory };
+    const track = measureTrack(scene.shots, guess, others, scene.line, scene.window.rowStep);
+    if (!track || !(Math.abs(track.trajectory.speed) >= MIN_SPEED * scene.window.height)) break;
+    const agrees = Math.abs(track.trajectory.speed / trajectory.speed - 1) <= SPEED_AGREEMENT;
+    if (agrees && track.scatter <= MAX_SCATTER) return track;
+    trajectory = track.trajectory;
   }
   return null;
 }
 
-/** The arm of someone who stands by the line makes a small, squat figure that moves in jerks. */
-function isLimb({ torso, height, scatter }: Passage, window: CrossingWindow): boolean {
+/** The arm of someone who stands by the line is small and squat, and moves in jerks. */
+function isLimb({ torso, height, scatter }: Track, { window }: Scene): boolean {
   const isSquat = !torso || torso.depth > LIMB.depth * height;
-  return isSquat && height < LIMB.heightShare * window.height && scatter > LIMB.scatter;
+  return isSquat && height < LIMB.size * window.height && scatter > LIMB.scatter;
 }
 
-/** Whether the chest was seen past the line, or the figure left the frame heading for it. */
-function wentThrough({ track, torso, height, lastX }: Passage, line: number, shots: Shot[]) {
+const aheadOf = ({ torso, height }: Track) => torso?.ahead ?? AHEAD.usual * height;
+
+/** Whether the chest was seen past the line, could not have stopped, or left the frame there. */
+function wentThrough(track: Track, { line, shots }: Scene) {
   const { time, frame } = shots[shots.length - 1];
-  const finalX = track.x + track.speed * time;
-  const past = Math.sign(track.speed) * (lastX - line) + (torso?.ahead ?? MAX_AHEAD * height);
-  return past >= 0 || finalX < 0 || finalX > frame.width;
+  const { x, speed } = track.trajectory;
+  const finalX = x + speed * time;
+  const past = Math.sign(speed) * (track.lastX - line) + aheadOf(track);
+  const braking = Math.max(0, (speed / track.height) ** 2 - WALKING_SPEED ** 2) / (2 * MAX_BRAKING);
+  return past + braking * track.height >= 0 || finalX < 0 || finalX > frame.width;
 }
 
-function crossingTime({ track, torso, height }: Passage, line: number, window: CrossingWindow) {
-  const nsPerPixel = NS_PER_S / Math.abs(track.speed);
-  const middleNs = window.peakNs + ((line - track.x) / track.speed) * NS_PER_S;
-  if (torso) return middleNs - torso.ahead * nsPerPixel;
-  // The band's own time stands, unless a shadow or a leaf set it off before the body came.
-  return clamp(window.onsetNs, middleNs - MAX_AHEAD * height * nsPerPixel, middleNs);
+function crossingTime(track: Track, { line, shots }: Scene): number {
+  const { x, speed } = track.trajectory;
+  const roughly = (line - x) / speed - aheadOf(track) / Math.abs(speed);
+  // The line is fixed to the camera, which may have moved between the crossing and the peak.
+  return roughly - leastBy(shots, ({ time }) => Math.abs(time - roughly)).shiftX / speed;
+}
+
+function isEstimate(track: Track, time: number): boolean {
+  const { trajectory, torso, isDoubtful, height, times, scatter } = track;
+  const middle = mean(times);
+  const spread = sum(times.map((one) => (one - middle) ** 2));
+  const strayS = (Math.max(scatter, SURE.leastScatter) * height) / Math.abs(trajectory.speed);
+  const errorS = strayS * Math.sqrt(1 / times.length + (time - middle) ** 2 / spread);
+  const isSeen = times.some((one) => Math.abs(one - time) <= SURE.unseenS);
+  return !torso || isDoubtful || !isSeen || times.length < SURE.shots || errorS > SURE.errorS;
+}
+
+function toCrossing(track: Track, scene: Scene): Crossing | null {
+  const { window } = scene;
+  if (isLimb(track, scene) || !wentThrough(track, scene)) return null;
+  const time = crossingTime(track, scene);
+  const timestampNs = window.peakNs + time * NS_PER_S;
+  const speed = Math.abs(track.trajectory.speed) / track.height;
+  if (!(timestampNs >= window.fromNs && timestampNs <= window.untilNs && speed <= MAX_SPEED)) {
+    return null;
+  }
+  return {
+    timestampNs,
+    speedMps: speed * BODY_HEIGHT_M,
+    direction: track.trajectory.speed > 0 ? 'right' : 'left',
+    size: track.height / window.height,
+    estimated: isEstimate(track, time),
+    photo: choosePhoto(window, timestampNs, (PHOTO_TOLERANCE / speed) * NS_PER_S),
+    film: prepareFilm(window, timestampNs),
+  };
 }
 
 /** Everyone whose torso reached the line within the window's span, in order. */
 export function findCrossings(window: CrossingWindow): Crossing[] {
   const line = window.lineX * window.sketches[0].width;
-  const shots = steadyShots(window);
-  const passage = findPassage(window, shots, line);
-  if (!passage || isLimb(passage, window) || !wentThrough(passage, line, shots)) return [];
-  // The line is fixed to the camera, which may have moved between the crossing and the peak.
-  const roughS = (crossingTime(passage, line, window) - window.peakNs) / NS_PER_S;
-  const { shiftX } = leastBy(shots, ({ time }) => Math.abs(time - roughS));
-  const timestampNs = crossingTime(passage, line - shiftX, window);
-  if (!(timestampNs >= window.fromNs && timestampNs <= window.untilNs)) return [];
-
-  const speed = Math.abs(passage.track.speed) / passage.height;
-  if (speed > MAX_SPEED) return [];
-  const photo = choosePhoto(window, timestampNs, (PHOTO_TOLERANCE / speed) * NS_PER_S);
-  return [
-    {
-      timestampNs,
-      speedMps: speed * BODY_HEIGHT_M,
-      direction: passage.track.speed > 0 ? 'right' : 'left',
-      size: passage.height / window.height,
-      estimated: !passage.torso,
-      photo,
-      film: prepareFilm(window, timestampNs),
-    },
-  ];
+  const scene = { window, shots: stabilise(window), line };
+  const detections = survey(scene.shots, line, window.rowStep);
+  return detections
+    .filter((detection) => isDue(detection, scene))
+    .flatMap((detection) => {
+      const others = detections.filter((other) => other !== detection && !other.isShaded);
+      const track = follow(detection, others, scene);
+      return (track && toCrossing(track, scene)) ?? [];
+    })
+    .sort((a, b) => a.timestampNs - b.timestampNs);
 }

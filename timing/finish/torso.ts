@@ -1,6 +1,6 @@
 import { clamp, heaviestStretch, mean, median, quantile, range } from '@/utils/statistics';
 
-import type { CloseUp } from './close-up';
+import type { RegionOfInterest } from './region-of-interest';
 import type { Overlay } from './overlay';
 
 /** The front of the chest and the depth of the body behind it, in overlay columns. */
@@ -50,12 +50,12 @@ function fallTo(values: number[], from: number, level: number): number {
   return drop > 0 ? at + clamp((values[at] - level) / drop, 0, 1) : at;
 }
 
-function measureRow(overlay: Overlay, row: number, level: number, closeUp: CloseUp): Torso {
+function measureRow(overlay: Overlay, row: number, level: number, region: RegionOfInterest): Torso {
   const solid = readRow(overlay.solid, overlay.columns, row);
   // Clothes that hardly stand out come and go, so a low plateau is given a lower rim.
   const rim = RIM * level ** 2.2;
   const { from, until } = heaviestStretch(solid.map((value) => value - rim));
-  const width = Math.ceil(EDGE_WIDTH * closeUp.tallColumns);
+  const width = Math.ceil(EDGE_WIDTH * region.tallColumns);
   const beyond = Math.min(rim, ...solid.slice(until, until + width));
   const outline = fallTo(solid, until - 1, Math.min(rim, (level + beyond) / 2));
 
@@ -71,14 +71,14 @@ function measureRow(overlay: Overlay, row: number, level: number, closeUp: Close
   );
   const half = (inside + Math.min(inside, ...contrast.slice(at + 1, at + 1 + width))) / 2;
   const lastStrong = range(inner, at + 1).findLast((column) => contrast[column] >= half) ?? at;
-  const maxBlur = 1 + (MAX_EXPOSURE_S / 2) * closeUp.columnsPerSecond;
+  const maxBlur = 1 + (MAX_EXPOSURE_S / 2) * region.columnsPerSecond;
   const front = clamp(fallTo(contrast, lastStrong, half), outline - maxBlur, outline);
   return { front, depth: until - from };
 }
 
 /** Null when the overlay is too faint or too short to show a chest. */
-export function findTorso(overlay: Overlay, closeUp: CloseUp): Torso | null {
-  const { tallColumns, tallRows } = closeUp;
+export function findTorso(overlay: Overlay, region: RegionOfInterest): Torso | null {
+  const { tallColumns, tallRows } = region;
   const levels = range(0, overlay.rows).map((row) =>
     plateauLevel(readRow(overlay.solid, overlay.columns, row), Math.ceil(NECK_DEPTH * tallColumns)),
   );
@@ -91,7 +91,7 @@ export function findTorso(overlay: Overlay, closeUp: CloseUp): Torso | null {
 
   const usualLevel = median(levels.slice(top));
   const rows = range(first - margin, last + margin + 1).map((row) =>
-    measureRow(overlay, row, Math.min(levels[row], usualLevel), closeUp),
+    measureRow(overlay, row, Math.min(levels[row], usualLevel), region),
   );
   const flare = (MAX_FLARE * tallColumns) / tallRows;
   let edge = Infinity;

@@ -1,99 +1,117 @@
-import { clamp, range } from '@/utils/statistics';
+import { quantile } from '@/utils/statistics';
 
-import { type Backdrop, cutSilhouette, findBackdrop, type Silhouette } from './backdrop';
+import type { Detection } from './detection';
+import { HIDDEN } from './foreground-mask';
+import { layOver, type Overlay, type Placed } from './overlay';
 import type { Grid } from './picture';
-import type { Shot } from './steady';
+import { measurePosture } from './posture';
+import { cutRegion } from './region-of-interest';
+import { fitTrajectory, register } from './registration';
+import { isShadow } from './shadow';
+import type { Shot } from './shot';
+import { findTorso } from './torso';
+import type { Trajectory } from './trajectory';
 
-/** Steady motion across the frame: `x` pixels from the left at the peak, `speed` pixels a second. */
-export type Track = { x: number; speed: number };
+/** A detection's way past the line, measured closely. Lengths are in pixels. */
+export type Track = {
+  /** The middle of the upper body. */
+  trajectory: Trajectory;
+  /** How far the front of the torso is ahead of that, and how deep; null if not made out. */
+  torso: { ahead: number; depth: number } | null;
+  /** Whether the torso may be someone else's, or was placed by proportion and not by its edge. */
+  isDoubtful: boolean;
+  /** As if standing. */
+  height: number;
+  /** The times of the shots that show it. */
+  times: number[];
+  /** Where it was last seen. */
+  lastX: number;
+  /** How far the shots stray from the trajectory, in body heights. */
+  scatter: number;
+};
 
-export type Survey = { backdrop: Backdrop; silhouettes: Silhouette[] };
+/** The body is what this share of the shots show. */
+const BODY_SOLID = 0.6;
+/** A shot that shows less of it than this share of what the better shots do has it covered. */
+const MIN_SHOWN = 0.7;
+/** In body heights: how near a level trunk's edge must be to where its proportions put it. */
+const LEVEL_AGREEMENT = 0.05;
+/** And how much that is solid may lie beside a lone runner's trunk. */
+const MAX_BESIDE = 0.1;
+const MAX_TRUNK_DEPTH = 0.2;
 
-const ROWS = 80;
-/** How far to look on each side of the line, in frame heights. */
-const REACH = 0.55;
-/** In frame heights a second: from a distant walker to a sprinter who fills the frame. */
-const SPEEDS = { slowest: 0.1, fastest: 9, ratio: 1.06 };
-/** Seconds before the peak that are followed. Earlier shots only give the backdrop. */
-const FOLLOWED_S = 0.65;
-/** Change shorter than this many rows is a leaf, a lane line or someone far away. */
-const MIN_UPRIGHT_ROWS = 3;
-const RIDGE_COLUMNS = 12;
-/** Makes one shot of the torso outweigh several of a limb. */
-const TORSO_EMPHASIS = 1.5;
-/** A track is the middle of a body, which comes up to this many frame heights after its front. */
-const LAG = { distance: 0.15, minS: 0.1, maxS: 0.6 };
-
-/** A coarse look at everything that moves near the line. */
-export function surveyShots(shots: Shot[], line: number, rowStep: number): Survey {
-  const { width, height } = shots[0].frame;
-  const stepY = Math.max(1, Math.round(height / ROWS));
-  const stepX = stepY * rowStep;
-  const reach = REACH * height * rowStep;
-  const left = Math.round(clamp(line - reach, 0, width)) + (stepX >> 1);
-  const columns = Math.ceil((Math.min(width, line + reach) - left) / stepX);
-  const grid = { left, top: stepY >> 1, stepX, stepY, columns, rows: Math.floor(height / stepY) };
-  const backdrop = findBackdrop(shots, grid);
-  const silhouettes = shots
-    .filter(({ time }) => time >= -FOLLOWED_S)
-    .map((shot) => cutSilhouette(shot, backdrop, { from: 0, until: columns }));
-  return { backdrop, silhouettes };
-}
-
-/** For each column, how many rows belong to upright stretches of change, beyond the usual. */
-function uprightMass({ contrast }: Silhouette, { columns }: Grid): Float32Array {
-  const mass = new Float32Array(columns);
-  for (let column = 0; column < columns; column++) {
-    for (let cell = column, run = 0; cell < contrast.length; cell += columns) {
-      run = contrast[cell] ? run + 1 : 0;
-      if (run >= MIN_UPRIGHT_ROWS) mass[column]++;
+/** Leaves out the shots in which a bystander, a flag or someone passing covers the body. */
+function dropCovered(placed: Placed[], grid: Grid, overlay: Overlay, direction: number) {
+  const { solid, columns, centre } = overlay;
+  const body: number[] = [];
+  for (let cell = 0; cell < solid.length; cell++) if (solid[cell] > BODY_SOLID) body.push(cell);
+  const rows = body.map((cell) => Math.floor(cell / columns));
+  const aheads = body.map((cell) => direction * ((cell % columns) - centre));
+  const shown = placed.map(({ mask: { contrast, span }, column, lift }) => {
+    let count = 0;
+    for (let i = 0; i < body.length; i++) {
+      const at = column + aheads[i];
+      const value = contrast[(rows[i] + lift) * grid.columns + at];
+      if (value > 0 && value !== HIDDEN && at >= span.from && at < span.until) count++;
     }
-  }
-  const usual = mass.slice().sort()[columns >> 2];
-  // Blending in the neighbours gives even a wide, flat block a ridge along its middle.
-  return mass.map((rows, column) => {
-    let blended = 0;
-    for (let away = -RIDGE_COLUMNS; away <= RIDGE_COLUMNS; away++) {
-      blended += ((mass[column + away] ?? usual) - usual) * (1 - Math.abs(away) / RIDGE_COLUMNS);
-    }
-    return Math.max(0, rows - usual + blended / RIDGE_COLUMNS) ** TORSO_EMPHASIS;
+    return count;
   });
+  const least = Math.min(MIN_SHOWN * quantile(shown, 0.85), [...shown].sort((a, b) => b - a)[1]);
+  return placed.filter((_, i) => shown[i] >= least);
 }
 
-/**
- * The straight path through space and time that meets the most upright change, among those that
- * reach the line between `from` and `until` seconds.
- */
-export function findTrack(
-  { backdrop: { grid }, silhouettes }: Survey,
+/** Null for a shadow, and for someone who is in view too briefly to have a speed. */
+export function measureTrack(
+  shots: Shot[],
+  detection: Detection,
+  others: Detection[],
   line: number,
-  from: number,
-  until: number,
+  rowStep: number,
 ): Track | null {
-  const masses = silhouettes.map((silhouette) => uprightMass(silhouette, grid));
-  const times = silhouettes.map(({ time }) => time);
-  const lineColumn = (line - grid.left) / grid.stepX;
-  const count = Math.log(SPEEDS.fastest / SPEEDS.slowest) / Math.log(SPEEDS.ratio);
-  const speeds = range(0, Math.ceil(count))
-    .map((i) => SPEEDS.slowest * SPEEDS.ratio ** i * grid.rows)
-    .flatMap((speed) => [speed, -speed]);
-  let best = null;
-  let most = 0;
-  for (const speed of speeds) {
-    const latest = until + clamp((LAG.distance * grid.rows) / Math.abs(speed), LAG.minS, LAG.maxS);
-    const first = Math.floor(lineColumn - Math.max(speed * from, speed * latest));
-    const totals = new Float32Array(Math.ceil(Math.abs(speed) * (latest - from)) + 1);
-    masses.forEach((mass, i) => {
-      const offset = first + Math.round(speed * times[i]);
-      const end = Math.min(mass.length, totals.length + offset);
-      for (let at = Math.max(0, offset); at < end; at++) totals[at - offset] += mass[at];
-    });
-    const total = Math.max(...totals);
-    if (total > most) {
-      most = total;
-      const x = grid.left + (first + totals.indexOf(total)) * grid.stepX;
-      best = { x, speed: speed * grid.stepX };
-    }
-  }
-  return best;
+  const region = cutRegion(shots, detection, others, line, rowStep);
+  if (!region) return null;
+  const { background, direction, reach } = region;
+  const masks = region.placed.map(({ mask }) => mask);
+  if (isShadow(masks, background, detection.isShaded)) return null;
+
+  const { grid } = background;
+  const registered = register(region.placed, grid, region);
+  const placed = dropCovered(
+    registered,
+    grid,
+    layOver(registered, grid, direction, reach),
+    direction,
+  );
+  if (placed.length < 2) return null;
+  const trajectory = fitTrajectory(placed, grid);
+  const places = placed.map(({ column }) => grid.left + 0.5 + column * grid.stepX);
+  const times = placed.map(({ mask }) => mask.time);
+  const strays = places.map((x, i) => Math.abs(x - trajectory.x - trajectory.speed * times[i]));
+  const overlay = layOver(placed, grid, direction, reach);
+  const posture = measurePosture(overlay, region);
+  const height = posture.height * grid.stepX;
+  const edge = findTorso(overlay, region);
+  const { levelTorso } = posture;
+  // Below a level trunk's head, the first edge may be that of the hips.
+  const isLevel =
+    levelTorso !== null &&
+    !(edge && Math.abs(edge.front - levelTorso.front) < LEVEL_AGREEMENT * posture.height);
+  const torso = isLevel ? levelTorso : edge;
+  // Something solid beside the trunk, with nobody to account for it, is someone running abreast.
+  const beside = posture.girth - Math.min(torso?.depth ?? 0, MAX_TRUNK_DEPTH * posture.height);
+  const isFlanked =
+    others.every((other) => other.height < detection.height / 2) &&
+    beside > MAX_BESIDE * posture.height;
+  return {
+    trajectory,
+    torso: torso && {
+      ahead: (torso.front - overlay.centre) * grid.stepX,
+      depth: torso.depth * grid.stepX,
+    },
+    isDoubtful: isLevel || detection.isMerged || region.isObscured || posture.isSquat || isFlanked,
+    height,
+    times,
+    lastX: places[places.length - 1],
+    scatter: quantile(strays, 0.75) / height,
+  };
 }

@@ -1,91 +1,129 @@
 import { NS_PER_MS } from '@/constants/time';
 import type { FinishLine, Sensitivity } from '@/types/camera';
 
-import type { BandReading } from './band';
+import type { Band } from './band';
 
 const THRESHOLDS: Record<Sensitivity, number> = { low: 0.35, medium: 0.25, high: 0.15 };
 /** Two frames at 120 fps. At 60 fps a sprinter's torso may be on the line in a single frame. */
 const CONFIRM_NS = 14 * NS_PER_MS;
-/** How long after its peak an event is handed on, so that the runner is seen leaving the line. */
-const TAIL_NS = 300 * NS_PER_MS;
-/** Longer while a walker is still on the line, and at an edge, where the approach may be unseen. */
-const LONG_TAIL_NS = 500 * NS_PER_MS;
-const EDGE_SHARE = 0.1;
-/** An event answers for crossings until this long after its peak; later ones start the next. */
-export const CLAIM_NS = 150 * NS_PER_MS;
-
-/** A new event must rise by this share of the height, so that trailing legs do not make one. */
+/** A hand or a knee comes first, and the body outdoes it within this time. */
+const SAME_BODY_NS = 100 * NS_PER_MS;
+/** A new peak must rise by this share of the height, so that trailing legs do not make one. */
 const MIN_RISE = 0.03;
+/** Change on both sides of the line within this time may be someone whom the line did not show. */
+const SIDES = { withinNs: 600 * NS_PER_MS, thresholdShare: 0.6 };
+/** A sprinter can pass the line and both of its sides in a gap between frames this long. */
+const GAP = { minNs: 70 * NS_PER_MS, intervals: 2 };
 
-/** A stretch of change in the band. */
-export type BandEvent = {
-  /** When the changed fraction reached the threshold, interpolated between two frames. */
-  onsetNs: number;
-  /** When most of the band had changed. */
-  peakNs: number;
-  cover: number;
-};
+/** How long after a peak its window is cut, so that the runner is seen leaving the line. */
+const TAIL_NS = 245 * NS_PER_MS;
+/** Longer while a walker is still on the line, and at an edge, where the approach may be unseen. */
+const LONG_TAIL = { ns: 500 * NS_PER_MS, coverShare: 0.6, edgeShare: 0.1 };
+/** A window leaves crossings in its last moments to the next, and needs a peak sooner still. */
+const UNCLAIMED = { crossingsNs: 80 * NS_PER_MS, peaksNs: 120 * NS_PER_MS };
+
+/** A moment at which someone may have been on the line, and the least cover since. */
+type Peak = { timestampNs: number; cover: number; trough: number };
 
 export type Trigger = {
   lastNs: number;
-  lastFraction: number;
-  /** The last frame below the threshold, and the moment after it when the threshold was reached. */
+  intervalNs: number;
+  /** The last frame in which the line was below the threshold. */
   quietNs: number;
-  onsetNs: number;
+  /** The last frame in which each side was above its own. */
+  sidesNs: number[];
   /** The least cover since the last peak. */
   trough: number;
-  /** Oldest first. The second collects what happens during the tail of the first. */
-  events: BandEvent[];
+  /** Oldest first, each waiting for a window. */
+  peaks: Peak[];
+  /** Crossings up to here have had their window. */
+  claimedNs: number;
 };
 
 export function createTrigger(timestampNs: number): Trigger {
   'worklet';
   return {
     lastNs: timestampNs,
-    lastFraction: 0,
+    intervalNs: 0,
     quietNs: timestampNs,
-    onsetNs: timestampNs,
+    sidesNs: [-Infinity, -Infinity],
     trough: 0,
-    events: [],
+    peaks: [],
+    claimedNs: timestampNs,
   };
 }
 
-function noteChange(trigger: Trigger, peakNs: number, cover: number) {
+function noteChange(trigger: Trigger, timestampNs: number, cover: number) {
   'worklet';
-  const { events, onsetNs, trough } = trigger;
-  // A shadow, a hand or a knee comes first, and the body then outdoes it.
-  let at = 0;
-  while (at < events.length && cover <= events[at].cover) at++;
-  if (at > 1 || (at === 1 && peakNs - events[0].peakNs <= CLAIM_NS)) return;
-  if (at === events.length && cover < trough + MIN_RISE) return;
-  events.splice(at, 2, { onsetNs, peakNs, cover });
+  const { peaks } = trigger;
+  const last = peaks[peaks.length - 1];
+  const isSameBody = last && timestampNs - last.timestampNs <= SAME_BODY_NS;
+  if (cover <= (isSameBody ? last.cover : trigger.trough + MIN_RISE)) return;
+  if (isSameBody) peaks.pop();
+  peaks.push({ timestampNs, cover, trough: cover });
   trigger.trough = cover;
 }
 
-/** Takes one frame's reading, and returns an event once its tail has passed. */
+/** Asks for a window around a moment at which the line may have missed someone. */
+function noteUnseen({ peaks, claimedNs }: Trigger, timestampNs: number) {
+  'worklet';
+  const isNear = (peak: Peak) => Math.abs(peak.timestampNs - timestampNs) <= SAME_BODY_NS;
+  if (timestampNs <= claimedNs || peaks.some(isNear)) return;
+  peaks.push({ timestampNs, cover: 0, trough: 0 });
+  peaks.sort((a, b) => a.timestampNs - b.timestampNs);
+}
+
+function noteSide(trigger: Trigger, side: number, timestampNs: number) {
+  'worklet';
+  const { sidesNs, lastNs } = trigger;
+  const otherNs = sidesNs[1 - side];
+  // A flash reaches both sides at once, and a body one after the other.
+  const isAfterOther = otherNs < timestampNs && timestampNs - otherNs <= SIDES.withinNs;
+  if (sidesNs[side] < lastNs && isAfterOther) {
+    noteUnseen(trigger, (otherNs + timestampNs) / 2);
+  }
+  sidesNs[side] = timestampNs;
+}
+
+/** Takes one frame's reading. True once the tail of the oldest peak has passed. */
 export function advanceTrigger(
   trigger: Trigger,
   timestampNs: number,
-  { fraction, cover }: BandReading,
+  { line, left, right }: Band,
   { lineX, sensitivity }: FinishLine,
-): BandEvent | null {
+): boolean {
   'worklet';
   const threshold = THRESHOLDS[sensitivity];
-  const { lastNs, lastFraction, events } = trigger;
-  if (fraction < threshold) {
-    trigger.quietNs = timestampNs;
-  } else {
-    if (lastFraction < threshold) {
-      const share = (threshold - lastFraction) / (fraction - lastFraction);
-      trigger.onsetNs = lastNs + share * (timestampNs - lastNs);
-    }
-    if (timestampNs - trigger.quietNs >= CONFIRM_NS) noteChange(trigger, timestampNs, cover);
+  const intervalNs = timestampNs - trigger.lastNs;
+  if (intervalNs > GAP.minNs && intervalNs > GAP.intervals * trigger.intervalNs) {
+    noteUnseen(trigger, timestampNs - Math.min(intervalNs / 2, SAME_BODY_NS));
   }
-  trigger.trough = Math.min(trigger.trough, cover);
+  if (line.fraction < threshold) trigger.quietNs = timestampNs;
+  else if (timestampNs - trigger.quietNs >= CONFIRM_NS)
+    noteChange(trigger, timestampNs, line.cover);
+  if (left.fraction >= SIDES.thresholdShare * threshold) noteSide(trigger, 0, timestampNs);
+  if (right.fraction >= SIDES.thresholdShare * threshold) noteSide(trigger, 1, timestampNs);
+  trigger.trough = Math.min(trigger.trough, line.cover);
   trigger.lastNs = timestampNs;
-  trigger.lastFraction = fraction;
-  const isAtEdge = Math.min(lineX, 1 - lineX) < EDGE_SHARE;
-  const tailNs = isAtEdge || fraction >= threshold ? LONG_TAIL_NS : TAIL_NS;
-  const isOver = events.length > 0 && timestampNs - events[0].peakNs >= tailNs;
-  return isOver ? events.splice(0, 1)[0] : null;
+  trigger.intervalNs = intervalNs;
+
+  const { peaks } = trigger;
+  if (peaks.length === 0) return false;
+  for (const peak of peaks) peak.trough = Math.min(peak.trough, line.cover);
+  const isLingering = peaks[0].trough > LONG_TAIL.coverShare * peaks[0].cover;
+  const isAtEdge = Math.min(lineX, 1 - lineX) < LONG_TAIL.edgeShare;
+  return timestampNs - peaks[0].timestampNs >= (isLingering || isAtEdge ? LONG_TAIL.ns : TAIL_NS);
+}
+
+/** Takes the peaks that a window cut now answers for: all of them if no frame will follow. */
+export function claimPeaks(trigger: Trigger, isLast: boolean): Peak[] {
+  'worklet';
+  const { peaks, lastNs } = trigger;
+  const due = peaks.filter((peak) => isLast || peak.timestampNs <= lastNs - UNCLAIMED.peaksNs);
+  const claimed = peaks.splice(0, due.length);
+  // Windows meet between two peaks, where it is least likely that someone crosses.
+  const nextNs = peaks.length > 0 ? peaks[0].timestampNs : Infinity;
+  const betweenNs = (claimed[claimed.length - 1].timestampNs + nextNs) / 2;
+  trigger.claimedNs = isLast ? lastNs : Math.min(betweenNs, lastNs - UNCLAIMED.crossingsNs);
+  return claimed;
 }

@@ -2,8 +2,8 @@ import { NS_PER_MS } from '@/constants/time';
 import type { FinishLine, Frame } from '@/types/camera';
 
 import { type Band, createBand, readBand } from './band';
-import { copyThinned, createStore, forgetUnless, type FrameStore, keepFrame } from './frame-store';
-import { advanceTrigger, type BandEvent, CLAIM_NS, createTrigger, type Trigger } from './trigger';
+import { createStore, forgetBefore, type FrameStore, keepFrame, lendFrames } from './frame-store';
+import { advanceTrigger, claimPeaks, createTrigger, type Trigger } from './trigger';
 
 /** After a longer gap the frames kept say nothing about the next one. */
 const MAX_GAP_NS = 1000 * NS_PER_MS;
@@ -18,27 +18,24 @@ const SKETCHES = {
   minRows: 180,
   maxPixels: 320_000,
   spanNs: 2200 * NS_PER_MS,
-  kept: 48,
-  bytes: 22e6,
-  sent: 32,
-  reachNs: 120 * NS_PER_MS,
+  kept: 52,
+  bytes: 18e6,
+  reachNs: 160 * NS_PER_MS,
 };
-/** Photos are whole frames, needed only around the crossing, which shortly precedes the peak. */
+/** Photos are whole frames, needed only at the crossing, which shortly precedes the peak. */
 const PHOTOS = {
-  beforeNs: 160 * NS_PER_MS,
-  afterNs: 45 * NS_PER_MS,
-  leadNs: 20 * NS_PER_MS,
-  reachNs: 50 * NS_PER_MS,
-  kept: 24,
-  bytes: 36e6,
-  sentShare: 0.5,
+  spanNs: 650 * NS_PER_MS,
+  leadNs: 15 * NS_PER_MS,
+  reachNs: 30 * NS_PER_MS,
+  kept: 14,
+  bytes: 20e6,
+  sentShare: 0.45,
 };
 
-/** What the frame thread hands on. Plain data that owns its buffers. */
+/** What the frame thread hands on. Plain data, whose buffers nothing will change. */
 export type CrossingWindow = {
   lineX: number;
-  /** The band's own interpolated time. */
-  onsetNs: number;
+  /** When most of the line had changed. */
   peakNs: number;
   /** Windows share frames but not this span, so that a crossing is reported by one of them. */
   fromNs: number;
@@ -59,7 +56,6 @@ type Watch = {
   trigger: Trigger;
   sketches: FrameStore;
   photos: FrameStore;
-  claimedUntilNs: number;
 };
 
 export type Watcher = { watch: Watch | null };
@@ -70,79 +66,51 @@ function describeLayout({ width, height, fullRange, luma, cb }: Frame) {
   return `${width} ${height} ${fullRange} ${strides}`;
 }
 
-function sketchRowStep({ width, height }: Frame) {
+function beginWatch(frame: Frame, lineX: number): Watch {
   'worklet';
+  const { width, height, timestampNs } = frame;
   const rows = Math.min(SKETCHES.maxRows, Math.max(SKETCHES.minRows, SKETCHES.maxPixels / width));
-  return Math.ceil(height / rows);
-}
-
-function beginWatch(frame: Frame, lineX: number, previous: Watch | null): Watch {
-  'worklet';
-  const layout = describeLayout(frame);
-  const reused = previous?.layout === layout ? previous : null;
-  const rowStep = sketchRowStep(frame);
-  const sketches = reused?.sketches ?? createStore(frame, rowStep, SKETCHES.kept, SKETCHES.bytes);
-  const photos = reused?.photos ?? createStore(frame, 1, PHOTOS.kept, PHOTOS.bytes);
-  forgetUnless(sketches, () => false);
-  forgetUnless(photos, () => false);
-  const trigger = createTrigger(frame.timestampNs);
-  const claimedUntilNs = frame.timestampNs;
   return {
-    layout,
-    height: frame.height,
+    layout: describeLayout(frame),
+    height,
     lineX,
     band: createBand(),
-    trigger,
-    sketches,
-    photos,
-    claimedUntilNs,
+    trigger: createTrigger(timestampNs),
+    sketches: createStore(frame, Math.ceil(height / rows), SKETCHES.kept, SKETCHES.bytes),
+    photos: createStore(frame, 1, PHOTOS.kept, PHOTOS.bytes),
   };
 }
 
-function sketchFocus(momentsNs: number[]) {
+function keep({ sketches, photos, trigger, band }: Watch, frame: Frame) {
   'worklet';
-  return { momentsNs, reachNs: SKETCHES.reachNs, falloff: 1 };
+  const { timestampNs } = frame;
+  const momentsNs = [timestampNs];
+  for (const peak of trigger.peaks) momentsNs.push(peak.timestampNs - PHOTOS.leadNs);
+  forgetBefore(sketches, timestampNs - SKETCHES.spanNs);
+  keepFrame(sketches, frame, { momentsNs, reachNs: SKETCHES.reachNs });
+  forgetBefore(photos, timestampNs - PHOTOS.spanNs);
+  // A runner reaches one side of the line before the line itself.
+  const isBusy = band.line.cover + band.left.cover + band.right.cover > 0;
+  if (isBusy) keepFrame(photos, frame, { momentsNs, reachNs: PHOTOS.reachNs });
 }
 
-function photoFocus(momentsNs: number[]) {
+function cutWindow(watch: Watch, isLast: boolean): CrossingWindow {
   'worklet';
-  const earlierNs = [];
-  for (const momentNs of momentsNs) earlierNs.push(momentNs - PHOTOS.leadNs);
-  return { momentsNs: earlierNs, reachNs: PHOTOS.reachNs, falloff: 3 };
-}
-
-function isPhotoOf(peakNs: number, timestampNs: number) {
-  'worklet';
-  return timestampNs >= peakNs - PHOTOS.beforeNs && timestampNs <= peakNs + PHOTOS.afterNs;
-}
-
-function keep({ sketches, photos, trigger }: Watch, frame: Frame) {
-  'worklet';
-  const momentsNs = [frame.timestampNs];
-  for (const event of trigger.events) momentsNs.push(event.peakNs);
-  forgetUnless(sketches, (ns) => ns >= frame.timestampNs - SKETCHES.spanNs);
-  forgetUnless(photos, (ns) => momentsNs.some((momentNs) => isPhotoOf(momentNs, ns)));
-  keepFrame(sketches, frame, sketchFocus(momentsNs));
-  keepFrame(photos, frame, photoFocus(momentsNs));
-}
-
-function cutWindow(watch: Watch, { onsetNs, peakNs }: BandEvent, untilNs: number): CrossingWindow {
-  'worklet';
-  const { lineX, sketches, photos } = watch;
-  const fromNs = Math.max(watch.claimedUntilNs - CLAIM_OVERLAP_NS, peakNs - LOOK_BACK_NS);
-  watch.claimedUntilNs = untilNs;
-  const candidates = photos.frames.filter((photo) => isPhotoOf(peakNs, photo.timestampNs));
-  const photoCount = Math.ceil(PHOTOS.sentShare * photos.capacity);
+  const { lineX, height, trigger, sketches, photos } = watch;
+  const earliestNs = trigger.claimedNs - CLAIM_OVERLAP_NS;
+  const peaks = claimPeaks(trigger, isLast);
+  const away = ({ timestampNs }: Frame) =>
+    Math.min(...peaks.map((peak) => Math.abs(peak.timestampNs - PHOTOS.leadNs - timestampNs)));
+  const nearest = photos.frames.slice().sort((a, b) => away(a) - away(b));
   return {
     lineX,
-    onsetNs,
-    peakNs,
-    fromNs,
-    untilNs,
-    sketches: copyThinned(sketches.frames, SKETCHES.sent, sketchFocus([peakNs])),
+    peakNs: peaks.reduce((most, peak) => (peak.cover > most.cover ? peak : most)).timestampNs,
+    fromNs: Math.max(earliestNs, peaks[0].timestampNs - LOOK_BACK_NS),
+    untilNs: trigger.claimedNs,
+    sketches: lendFrames(sketches, sketches.frames),
     rowStep: sketches.rowStep,
-    height: watch.height,
-    photos: copyThinned(candidates, photoCount, photoFocus([peakNs])),
+    height,
+    photos: lendFrames(photos, nearest.slice(0, PHOTOS.sentShare * photos.capacity)),
   };
 }
 
@@ -151,17 +119,16 @@ export function createWatcher(): Watcher {
   return { watch: null };
 }
 
-/** Hands on an event whose tail the end of the stream has cut short. */
+/** Hands on the peaks whose tail the end of the stream has cut short. */
 export function flushWatcher({ watch }: Watcher): CrossingWindow | null {
   'worklet';
-  if (!watch || watch.trigger.events.length === 0) return null;
-  return cutWindow(watch, watch.trigger.events.splice(0)[0], watch.trigger.lastNs);
+  return watch && watch.trigger.peaks.length > 0 ? cutWindow(watch, true) : null;
 }
 
-/** Drops an event still in its tail, which would otherwise be handed on when watching resumes. */
-export function pauseWatcher({ watch }: Watcher) {
+/** Lets go of the frames, and of a peak that would otherwise be handed on when watching resumes. */
+export function pauseWatcher(watcher: Watcher) {
   'worklet';
-  watch?.trigger.events.splice(0);
+  watcher.watch = null;
 }
 
 /** Call on every frame. Returns the frames around a change on the line, 0.3 to 0.5 s after it. */
@@ -172,18 +139,17 @@ export function watchFrame(
 ): CrossingWindow | null {
   'worklet';
   let { watch } = watcher;
-  let intervalNs = watch ? frame.timestampNs - watch.trigger.lastNs : 0;
+  const intervalNs = watch ? frame.timestampNs - watch.trigger.lastNs : 0;
   let interrupted = null;
   const isContinuous = intervalNs >= 0 && intervalNs <= MAX_GAP_NS;
   if (!isContinuous || watch?.lineX !== line.lineX || watch.layout !== describeLayout(frame)) {
     interrupted = flushWatcher(watcher);
-    watch = watcher.watch = beginWatch(frame, line.lineX, watch);
-    intervalNs = 0;
+    watch = watcher.watch = beginWatch(frame, line.lineX);
   } else if (intervalNs === 0) {
     return null;
   }
+  readBand(watch.band, frame, line.lineX);
+  const isDue = advanceTrigger(watch.trigger, frame.timestampNs, watch.band, line);
   keep(watch, frame);
-  const reading = readBand(watch.band, frame, line.lineX, intervalNs);
-  const event = advanceTrigger(watch.trigger, frame.timestampNs, reading, line);
-  return event ? cutWindow(watch, event, event.peakNs + CLAIM_NS) : interrupted;
+  return isDue ? cutWindow(watch, false) : interrupted;
 }

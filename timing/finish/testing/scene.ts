@@ -17,6 +17,8 @@ export type Mover = {
   speed?: number;
   /** Forward lean, in radians. */
   lean?: number;
+  /** How many body heights past the line the torso is at `torsoNs`. */
+  ahead?: number;
   /** When it stops dead. */
   stopNs?: number;
 };
@@ -34,15 +36,18 @@ export type SceneOptions = {
 
 const SHADE = 0.55;
 
+// Looking up a global is slow under Jest, and these run for every pixel.
+const { floor, min, sin } = Math;
+
 const speckle = (x: number, y: number) => {
-  const wave = Math.sin(x * 12.9898 + y * 78.233) * 43758.5453;
-  return wave - Math.floor(wave) - 0.5;
+  const wave = sin(x * 12.9898 + y * 78.233) * 43758.5453;
+  return wave - floor(wave) - 0.5;
 };
 
 /** Sky, trees, grass and a track with lanes. Both coordinates are in frame heights. */
 function trackColour(x: number, y: number): Colour {
-  const grain = speckle(Math.floor(x * 90), Math.floor(y * 90));
-  if (y < 0.25 + 0.03 * Math.sin(x * 30)) return [175 + 8 * Math.sin(x * 9 + y * 14), 152, 112];
+  const grain = speckle(floor(x * 90), floor(y * 90));
+  if (y < 0.25 + 0.03 * sin(x * 30)) return [175 + 8 * sin(x * 9 + y * 14), 152, 112];
   if (y < 0.45) return [70 + 45 * grain, 116, 116];
   if (y < 0.52) return [115 + 8 * grain, 100, 112];
   return (y * 12) % 1 < 0.1 ? [220, 128, 128] : [100 + 10 * grain, 110, 175];
@@ -57,7 +62,7 @@ function paint(frame: Frame, x: number, y: number, colour: Colour) {
 }
 
 const dim = ([light, blue, red]: Colour, gain: number): Colour => [
-  Math.min(255, 16 + (light - 16) * gain),
+  min(255, 16 + (light - 16) * gain),
   128 + (blue - 128) * gain,
   128 + (red - 128) * gain,
 ];
@@ -90,7 +95,7 @@ function placeParts(mover: Mover, frame: Frame, lineX: number): Part[] {
   const tall = height * frame.height;
   const forward = mover.direction === 'left' ? -tall : tall;
   const place = ([x, y]: number[]) => [
-    lineX * frame.width + (x + speed * seconds) * forward,
+    lineX * frame.width + (x + (mover.ahead ?? 0) + speed * seconds) * forward,
     top * frame.height + y * tall,
   ];
   return bodyParts(shape, frame.timestampNs / NS_PER_S, speed, lean).map((part) => ({

@@ -1,17 +1,14 @@
 import { spreadEvenly } from '@/utils/statistics';
 
-import { blankPicture, type Grid, type Picture, samplePicture, type Span } from './picture';
-import type { Shot } from './steady';
+import { blankPicture, type Grid, type Picture, samplePicture } from './picture';
+import { leastGain, type Shot } from './shot';
 
 /** The scene without the runner, and how far each cell may differ from it and still be scenery. */
-export type Backdrop = Picture & {
+export type BackgroundModel = Picture & {
   grid: Grid;
-  lightSlack: Float32Array;
-  colourSlack: Float32Array;
+  lightSlack: Int16Array;
+  colourSlack: Int16Array;
 };
-
-/** How a shot differs from the backdrop: 0 for scenery, and otherwise by how many levels. */
-export type Silhouette = { time: number; picture: Picture; contrast: Uint8Array; span: Span };
 
 /** Spread evenly in time, so that even a walker hides a cell in fewer than half of them. */
 const SHOTS = 7;
@@ -52,7 +49,7 @@ function blur(values: Float32Array, columns: number): Float32Array {
   return along;
 }
 
-export function findBackdrop(shots: Shot[], grid: Grid): Backdrop {
+export function modelBackground(shots: Shot[], grid: Grid): BackgroundModel {
   const cells = grid.columns * grid.rows;
   const whole = { from: 0, until: grid.columns };
   const layers = spreadEvenly(shots, SHOTS, ({ time }) => time).map((shot) =>
@@ -71,8 +68,7 @@ export function findBackdrop(shots: Shot[], grid: Grid): Backdrop {
   const lightSlack = blur(lightSpread, grid.columns);
   const colourSlack = blur(colourSpread, grid.columns);
   const { floor, perLight, perSpread } = LIGHT_SLACK;
-  const white =
-    (shots[0].frame.fullRange ? 255 : WHITE) * Math.min(...shots.map(({ gain }) => gain));
+  const white = (shots[0].frame.fullRange ? 255 : WHITE) * Math.min(...shots.map(leastGain));
   for (let cell = 0; cell < cells; cell++) {
     const light = scene.light[cell];
     const brightest = light + Math.max(0, 1.8 * scene.blue[cell], 1.5 * scene.red[cell]);
@@ -80,35 +76,10 @@ export function findBackdrop(shots: Shot[], grid: Grid): Backdrop {
     lightSlack[cell] = floor + clipped + perLight * light + perSpread * lightSlack[cell];
     colourSlack[cell] = COLOUR_SLACK.floor + clipped + COLOUR_SLACK.perSpread * colourSlack[cell];
   }
-  return { ...scene, grid, lightSlack, colourSlack };
-}
-
-export function cutSilhouette(shot: Shot, backdrop: Backdrop, span: Span): Silhouette {
-  const {
+  return {
+    ...scene,
     grid,
-    lightSlack,
-    colourSlack,
-    light: sceneLight,
-    blue: sceneBlue,
-    red: sceneRed,
-  } = backdrop;
-  const picture = samplePicture(shot, grid, span);
-  const { light, blue, red } = picture;
-  const contrast = new Uint8Array(light.length);
-  for (let row = 0; row < grid.rows; row++) {
-    const start = row * grid.columns;
-    for (let cell = start + span.from, end = start + span.until; cell < end; cell++) {
-      let lighter = light[cell] - sceneLight[cell];
-      let bluer = blue[cell] - sceneBlue[cell];
-      let redder = red[cell] - sceneRed[cell];
-      if (lighter < 0) lighter = -lighter;
-      if (bluer < 0) bluer = -bluer;
-      if (redder < 0) redder = -redder;
-      if (lighter > lightSlack[cell] || bluer + redder > colourSlack[cell]) {
-        const total = lighter + bluer + redder;
-        contrast[cell] = total < 255 ? total : 255;
-      }
-    }
-  }
-  return { time: shot.time, picture, contrast, span };
+    lightSlack: new Int16Array(lightSlack),
+    colourSlack: new Int16Array(colourSlack),
+  };
 }

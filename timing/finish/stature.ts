@@ -1,0 +1,65 @@
+import { mean, median, quantile, range, sum } from '@/utils/statistics';
+
+import { type Core, findValley } from './core';
+import type { Overlay } from './overlay';
+
+/** Head to hips is about half of a person, and always in the core. */
+const MAX_HEIGHT_PER_CORE = 2.1;
+/** The share of the core's rows above which no shadow lies. */
+const ABOVE_GROUND = 0.8;
+/** Swinging legs leave at least this share of the trunk's mass in a row. */
+const LEG_MASS = 0.17;
+/** What has less than this share of the core's contrast counts for less, as it may be noise. */
+const CLEAR_SHARE = 0.6;
+/** The ground lies at most this many times as far below the head as the feet seem to. */
+const MAX_FLIGHT = 1.3;
+const BODY_SOLID = 0.7;
+
+/** How many cells each row holds within a stride of the middle, beyond those of a quiet flank. */
+function rowMasses(overlay: Overlay, core: Core, clearContrast: number): number[] {
+  const { solid, contrast, columns, rows, centre, shown } = overlay;
+  const stride = Math.min(centre - 4, Math.ceil(core.rows / 2));
+  const middle = range(centre - stride, centre + stride + 1);
+  const flanks = [range(0, centre - stride), range(centre + stride + 1, columns)]
+    .map((flank) => flank.filter((column) => shown[column] >= 2))
+    .filter(({ length }) => length > 0);
+  const until = Math.min(rows, core.top + MAX_HEIGHT_PER_CORE * core.rows);
+  return range(core.top, until).map((row) => {
+    const weigh = (column: number) =>
+      Math.min(solid[row * columns + column], contrast[row * columns + column] / clearContrast);
+    const noises = flanks.map((flank) => mean(flank.map(weigh)));
+    return sum(middle.map(weigh)) - (noises.length && Math.min(...noises) * middle.length);
+  });
+}
+
+/**
+ * Rows from the head to the feet, below which there is nothing, or a shadow swells again. `lit` is
+ * the overlay without what has the colour of shade.
+ */
+export function measureHeight(overlay: Overlay, lit: Overlay, core: Core): number {
+  const clear = CLEAR_SHARE * median(core.cells.map((cell) => overlay.contrast[cell]));
+  // A running median removes a lane line.
+  const masses = rowMasses(overlay, core, 1).map((_, i, all) =>
+    median(all.slice(Math.max(0, i - 1), i + 2)),
+  );
+  const knees = Math.floor(ABOVE_GROUND * core.rows);
+  const trunk = quantile(masses.slice(0, knees + 1), 0.6);
+  const shadow = knees + findValley(masses.slice(knees), trunk).rise + 1;
+  // The feet are where the rows, less a toll each, have gathered most.
+  const toll = LEG_MASS * trunk;
+  let gathered = 0;
+  const totals = rowMasses(lit, core, clear)
+    .slice(0, shadow)
+    .map((mass) => (gathered += Math.min(mass, 3 * toll) - toll));
+  const feet = Math.max(totals.indexOf(Math.max(...totals)) + 1, core.rows);
+  // A runner's feet are mostly in the air, and the shadow marks the ground better.
+  return shadow < MAX_FLIGHT * feet ? shadow : feet;
+}
+
+/** Columns from the chest to the back. */
+export function measureDepth({ solid, columns, rows }: Overlay, trunk: number[]): number {
+  const widths = range(0, rows).fill(0);
+  for (const cell of trunk) if (solid[cell] >= BODY_SOLID) widths[Math.floor(cell / columns)]++;
+  const filled = widths.filter((width) => width > 0);
+  return quantile(filled, 0.65) || 0;
+}
