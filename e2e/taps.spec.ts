@@ -52,6 +52,19 @@ test('a double tap leaves a sheet open, and one tap beside it closes it', async 
   await expect(sheet).toBeHidden();
 });
 
+test('a field that a double tap lands on does not open the keyboard', async ({ page }) => {
+  await openApp(page);
+  await button(page, /^Start options/).click();
+  const field = page.getByRole('textbox', { name: /^Metres/ });
+  await field.hover();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await expect(field).not.toBeFocused();
+  await field.dblclick();
+  await page.keyboard.type('1,000');
+  await expect(shown(page, /Until then it stays 100/)).toBeVisible();
+});
+
 test("a notice leaves the header's buttons free", async ({ page }) => {
   await openApp(page, { pro: true });
   await tab(page, 'Progress').click();

@@ -1,8 +1,17 @@
 import { clsx } from 'clsx';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useId } from 'react';
+import {
+  Keyboard,
+  Platform,
+  TextInput,
+  View,
+  type GestureResponderEvent,
+  type TextInputProps,
+} from 'react-native';
 
 import palette from '@/constants/palette.json';
 
+import { isStrayTap } from './double-tap';
 import { SheetInput } from './sheet-input';
 import { Typography } from './typography';
 
@@ -25,6 +34,11 @@ export function TextField({
   ...input
 }: TextFieldProps) {
   const Input = inSheet ? SheetInput : TextInput;
+  const control = useId();
+  // A field takes the focus by itself, just after the press, so a stray tap has to be undone.
+  const undoStrayTap = (event: GestureResponderEvent) =>
+    isStrayTap(control, event) && requestAnimationFrame(Keyboard.dismiss);
+  const guard = Platform.OS === 'web' ? { onClick: undoStrayTap } : { onPress: undoStrayTap };
   return (
     <View className="gap-1.5">
       {!hideLabel && <Typography variant="label">{label}</Typography>}
@@ -37,6 +51,7 @@ export function TextField({
           error ? 'border-danger' : 'border-hairline focus:border-accent-light',
           className,
         )}
+        {...guard}
         {...input}
       />
       {error ? (
