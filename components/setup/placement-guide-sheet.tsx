@@ -11,7 +11,7 @@ import { NumberedSteps } from './numbered-steps';
 const STEPS = [
   'Stand the phone in line with the finish and square to your lane.',
   'Keep it upright and steady, 3 to 5 m from the lane, with the whole runner in view.',
-  'Turn it until the level in the picture is green.',
+  'Tip it until the level in the picture is green.',
   'Drag the red line onto the finish line where it crosses your lane.',
 ];
 

@@ -20,7 +20,7 @@ export const STEP_CARDS = [
   },
   {
     title: 'Tap Ready',
-    text: 'Then walk to the start. After your first sprint it keeps listening, so a whole session needs no touch.',
+    text: 'Then walk to the start. It keeps listening between sprints, so you need not touch it again.',
     Drawing: ReadyDrawing,
   },
   {
