@@ -21,7 +21,7 @@ it('sends windows whole and in order, a few megabytes at a time', () => {
   const [parcels, received] = [[], []];
   while (waiting.length > 0) {
     const parcel = takeParcel(waiting);
-    expect(heldBytes(parcel)).toBeLessThanOrEqual(7e6);
+    expect(heldBytes(parcel)).toBeLessThanOrEqual(5e6);
     parcels.push(parcel);
     if (parcel.isLast) received.push(joinParcels(parcels.splice(0)));
   }

@@ -1,8 +1,8 @@
 import type { CrossingWindow } from '@/timing/finish/watcher';
 import type { Frame } from '@/types/camera';
 
-/** Sending copies the pixels on the frame thread, which this many hold for about 4 ms. */
-const PARCEL_BYTES = 7e6;
+/** Sending copies the pixels on the frame thread, which this many hold for about 3 ms. */
+const PARCEL_BYTES = 5e6;
 
 /** A window with only some of its frames. */
 export type Parcel = { window: CrossingWindow; isLast: boolean };

@@ -13,7 +13,7 @@ const TRUNK_SOLID = 0.75;
 /** Rows in which a runner may vanish against a background of the same colour. */
 const MAX_GAP_ROWS = 2;
 /** As shares of a body's mass: the highest floor of a valley, and the rise that ends it. */
-const VALLEY = { floor: 0.42, rise: 0.45 };
+const VALLEY = { floor: 0.45, rise: 0.45 };
 /** In body heights: how far arms reach from the trunk, and legs from the middle below the hips. */
 const LIMBS = { arms: 0.06, legs: 0.3, hips: 0.5 };
 

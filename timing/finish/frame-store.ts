@@ -1,3 +1,4 @@
+import { NS_PER_MS } from '@/constants/time';
 import type { Frame, Plane } from '@/types/camera';
 
 /** Copies of recent frames, in buffers that are reused once the store is full. */
@@ -17,6 +18,8 @@ export type Focus = { momentsNs: number[]; reachNs: number };
 
 /** Far from the focus, frames are kept this many times further apart than at it. */
 const MAX_THINNING = 25;
+/** Less than a lost frame leaves at 120 fps. */
+const HARMLESS_GAP_NS = 14 * NS_PER_MS;
 
 function blankPlane({ bytesPerRow, bytesPerSample }: Plane, columns: number, rows: number): Plane {
   'worklet';
@@ -55,7 +58,7 @@ function copyFrame(frame: Frame, target: Frame, rowStep: number): Frame {
 }
 
 /** The frame whose loss leaves the smallest gap for its distance from the focus; never an end. */
-function leastNeeded(frames: Frame[], { momentsNs, reachNs }: Focus): number {
+function leastNeeded(frames: Frame[], { momentsNs, reachNs }: Focus) {
   'worklet';
   let choice = 0;
   let least = Infinity;
@@ -72,7 +75,7 @@ function leastNeeded(frames: Frame[], { momentsNs, reachNs }: Focus): number {
       choice = i;
     }
   }
-  return choice;
+  return { index: choice, gapNs: least };
 }
 
 /** A store for frames laid out like `frame`, within both limits. */
@@ -99,7 +102,8 @@ export function forgetBefore(store: FrameStore, timestampNs: number) {
 export function keepFrame(store: FrameStore, frame: Frame, focus: Focus) {
   'worklet';
   const { frames, spare, capacity, rowStep } = store;
-  if (frames.length === capacity) forget(store, leastNeeded(frames, focus));
+  const { index, gapNs } = leastNeeded(frames, focus);
+  if (frames.length === capacity || gapNs < HARMLESS_GAP_NS) forget(store, index);
   frames.push(copyFrame(frame, spare.pop() ?? blankFrame(frame, rowStep), rowStep));
 }
 

@@ -12,52 +12,61 @@ export type Posture = {
   girth: number;
   /** Whether it is wider than tall and yet no level trunk, like two people abreast. */
   isSquat: boolean;
-  /** Given when the head is before the shoulders and not above them. */
-  levelTorso: Torso | null;
+  /** Where proportions put the torso of someone who leans well forward. */
+  torso: Torso | null;
+  /** Whether the head is before the shoulders and not above them. */
+  isLevel: boolean;
+  /** Whether it hangs so low that no edge of the chest can be seen under it. */
+  isDiving: boolean;
 };
 
 /** A cell is the body's when it shows in this share of the shots that the trunk does. */
 const BODY_SOLID = 0.6;
 /** The head and the trunk lie within this share of the height, from the top. */
 const UPPER_SHARE = 0.4;
-const NECK = 0.07;
-const MAX_NECK_SHARE = 0.8;
+/** Of the height, and of the trunk's width. */
+const NECK = { thickness: 0.07, maxShare: 0.8 };
+const FAINT_HEAD = { solid: 0.3, thickness: 0.03 };
 /** How many times as long as wide a shape must be to have a clear lean, or any. */
 const ELONGATION = { clear: 1.6, some: 1.3 };
-/** From this lean on, in radians, the head hangs level with the chest. */
-const LEVEL_LEAN = 0.9;
+/** In radians: from where the chest's edge is unsure, the head is level with it, and hides it. */
+const LEAN = { forward: 0.55, level: 0.9, diving: 1.15 };
 /** Crown to seat as a share of the height, and head and neck as a share of that. */
 const PROPORTIONS = { upperBody: 0.55, headAndNeck: 0.3, depth: 0.14 };
 
 type Point = { x: number; y: number };
 
-/** The widest stretch of the body in each row of the head and the trunk, and all its cells. */
-function findUpperBody({ solid, columns, rows }: Overlay, region: RegionOfInterest) {
-  const lines = range(0, rows).map((row) => [
-    ...solid.subarray(row * columns, (row + 1) * columns),
-  ]);
-  const level = quantile(
-    lines.map((line) => Math.max(...line)),
-    0.7,
-  );
-  const stretches = lines.map((line) => {
-    const excess = line.map((value) => value - BODY_SOLID * level);
-    const { from, until } = heaviestStretch(excess);
-    return excess[from] > 0 ? range(from, until) : [];
-  });
-  const top = heaviestStretch(stretches.map(({ length }) => (length > 2 ? 1 : -1))).from;
+function widestRun(line: number[], least: number): number[] {
+  const { from, until } = heaviestStretch(line.map((value) => value - least));
+  return line[from] > least ? range(from, until) : [];
+}
+
+/** The overlay's rows of the head and the trunk, and how solid a cell of the body is in them. */
+function cutUpperBody({ solid, columns, rows }: Overlay, tallRows: number) {
+  const all = range(0, rows).map((row) => [...solid.subarray(row * columns, (row + 1) * columns)]);
+  const bests = all.map((line) => Math.max(...line));
+  const least = BODY_SOLID * quantile(bests, 0.7);
+  const top = heaviestStretch(all.map((line) => (widestRun(line, least).length > 2 ? 1 : -1))).from;
+  return { lines: all.slice(top, top + Math.ceil(UPPER_SHARE * tallRows)), least };
+}
+
+/** The body's cells, without a lane line or an outstretched arm, which is thinner than a neck. */
+function findPoints(lines: number[][], least: number, region: RegionOfInterest): Point[] {
   const aspect = region.tallColumns / region.tallRows;
-  const points = stretches
-    .slice(top, top + Math.ceil(UPPER_SHARE * region.tallRows))
-    .flatMap((stretch, row) => stretch.map((x) => ({ x, y: row * aspect })));
-  // A lane line or an outstretched arm is thinner than a neck.
-  const excess = range(0, columns).fill(-NECK * region.tallRows);
+  const points = lines.flatMap((line, row) =>
+    widestRun(line, least).map((x) => ({ x, y: row * aspect })),
+  );
+  const excess = lines[0].map(() => -NECK.thickness * region.tallRows);
   for (const { x } of points) excess[x]++;
   const { from, until } = heaviestStretch(excess);
-  const widths = lines
-    .slice(top, top + Math.ceil(UPPER_SHARE * region.tallRows))
-    .map((line) => line.filter((value) => value > BODY_SOLID * level).length);
-  return { points: points.filter(({ x }) => x >= from && x < until), widths };
+  return points.filter(({ x }) => x >= from && x < until);
+}
+
+/** Zero for a plain block, which is as wide as two people but has no neck. */
+function measureGirth(lines: number[][], least: number): number {
+  const widths = lines.map((line) => line.filter((value) => value > least).length);
+  const trunk = quantile(widths.slice(widths.length / 3), 0.3);
+  return Math.min(...widths.slice(2)) < NECK.maxShare * trunk ? trunk : 0;
 }
 
 /** The longest axis, with its lean forward of upright in radians. */
@@ -71,27 +80,39 @@ function measureAxis(points: Point[]) {
   return { lean: Math.atan2(2 * forward, down - across) / 2, elongation };
 }
 
+/** A head that hangs and bobs before a dark hedge shows in only half of the shots. */
+function findCrown(lines: number[][], from: number, tallRows: number): number {
+  let gathered = 0;
+  const totals = range(from, lines[0].length).map((column) => {
+    const thickness = sum(lines.map((line) => Math.max(0, line[column] - FAINT_HEAD.solid)));
+    return (gathered += thickness - FAINT_HEAD.thickness * tallRows);
+  });
+  return from + totals.indexOf(Math.max(...totals));
+}
+
 export function measurePosture(overlay: Overlay, region: RegionOfInterest): Posture {
-  const { points, widths } = findUpperBody(overlay, region);
-  const trunk = quantile(widths.slice(widths.length / 3), 0.3);
-  // A plain block is as wide as two people, but has no neck.
-  const girth = Math.min(...widths.slice(2)) < MAX_NECK_SHARE * trunk ? trunk : 0;
+  const { lines, least } = cutUpperBody(overlay, region.tallRows);
+  const points = findPoints(lines, least, region);
   const axis = measureAxis(points);
-  const lean = axis.elongation > ELONGATION.clear ? axis.lean : 0;
-  const isSquat = Math.abs(axis.lean) > LEVEL_LEAN && axis.elongation > ELONGATION.some;
-  const { upperBody, headAndNeck, depth } = PROPORTIONS;
-  if (lean < LEVEL_LEAN) {
-    return {
-      girth,
-      isSquat,
-      height: (2 * region.tallColumns) / (1 + Math.cos(Math.max(0, lean))),
-      levelTorso: null,
-    };
-  }
+  const lean = axis.elongation > ELONGATION.clear ? Math.max(0, axis.lean) : 0;
+  const isLevel = lean > LEAN.level;
+  const isSquat = !isLevel && Math.abs(axis.lean) > LEAN.level && axis.elongation > ELONGATION.some;
   const across = points.map(({ x }) => x);
-  const [seat, crown] = [Math.min(...across), Math.max(...across)];
-  const height = (crown - seat) / Math.sin(lean) / upperBody;
+  const firmly = Math.max(...across);
+  const crown = isLevel ? findCrown(lines, firmly, region.tallRows) : firmly;
+  const length = crown - Math.min(...across);
+  const { upperBody, headAndNeck, depth } = PROPORTIONS;
+  const height = isLevel
+    ? length / Math.sin(lean) / upperBody
+    : (2 * region.tallColumns) / (1 + Math.cos(lean));
   // The torso begins at the base of the neck.
-  const front = crown - headAndNeck * (crown - seat);
-  return { girth: 0, isSquat: false, height, levelTorso: { front, depth: depth * height } };
+  const torso = { front: crown - headAndNeck * length, depth: depth * height };
+  return {
+    height,
+    girth: isLevel ? 0 : measureGirth(lines, least),
+    isSquat,
+    isLevel,
+    isDiving: lean > LEAN.diving,
+    torso: lean > LEAN.forward ? torso : null,
+  };
 }

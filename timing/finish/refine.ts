@@ -18,8 +18,8 @@ const SPEED_AGREEMENT = 0.18;
 
 // In body heights, or body heights a second.
 const MAX_SCATTER = 0.07;
-/** The size is a share of the frame's height. No torso measured is deeper than a quarter. */
-const LIMB = { depth: 0.33, scatter: 0.02, size: 0.3 };
+/** An arm or a flag is small and slow, and never measures cleanly. The size is of the frame. */
+const FLAPPING = { size: 0.3, speed: 1.5 };
 /** Twice the world record, which leaves room for a height measured short. */
 const MAX_SPEED = 14;
 /** A walker can stop at once, and a runner loses no more than this much speed in a second. */
@@ -54,12 +54,6 @@ function follow(detection: Detection, others: Detection[], scene: Scene): Track 
   return null;
 }
 
-/** The arm of someone who stands by the line is small and squat, and moves in jerks. */
-function isLimb({ torso, height, scatter }: Track, { window }: Scene): boolean {
-  const isSquat = !torso || torso.depth > LIMB.depth * height;
-  return isSquat && height < LIMB.size * window.height && scatter > LIMB.scatter;
-}
-
 const aheadOf = ({ torso, height }: Track) => torso?.ahead ?? AHEAD.usual * height;
 
 /** Whether the chest was seen past the line, could not have stopped, or left the frame there. */
@@ -80,30 +74,33 @@ function crossingTime(track: Track, { line, shots }: Scene): number {
 }
 
 function isEstimate(track: Track, time: number): boolean {
-  const { trajectory, torso, isDoubtful, height, times, scatter } = track;
+  const { trajectory, isDoubtful, height, times, scatter } = track;
   const middle = mean(times);
   const spread = sum(times.map((one) => (one - middle) ** 2));
   const strayS = (Math.max(scatter, SURE.leastScatter) * height) / Math.abs(trajectory.speed);
   const errorS = strayS * Math.sqrt(1 / times.length + (time - middle) ** 2 / spread);
   const isSeen = times.some((one) => Math.abs(one - time) <= SURE.unseenS);
-  return !torso || isDoubtful || !isSeen || times.length < SURE.shots || errorS > SURE.errorS;
+  return isDoubtful || !isSeen || times.length < SURE.shots || errorS > SURE.errorS;
 }
 
 function toCrossing(track: Track, scene: Scene): Crossing | null {
   const { window } = scene;
-  if (isLimb(track, scene) || !wentThrough(track, scene)) return null;
+  if (!wentThrough(track, scene)) return null;
   const time = crossingTime(track, scene);
   const timestampNs = window.peakNs + time * NS_PER_S;
   const speed = Math.abs(track.trajectory.speed) / track.height;
   if (!(timestampNs >= window.fromNs && timestampNs <= window.untilNs && speed <= MAX_SPEED)) {
     return null;
   }
+  const size = track.height / window.height;
+  const estimated = isEstimate(track, time);
+  if (estimated && size < FLAPPING.size && speed < FLAPPING.speed) return null;
   return {
     timestampNs,
     speedMps: speed * BODY_HEIGHT_M,
     direction: track.trajectory.speed > 0 ? 'right' : 'left',
-    size: track.height / window.height,
-    estimated: isEstimate(track, time),
+    size,
+    estimated,
     photo: choosePhoto(window, timestampNs, (PHOTO_TOLERANCE / speed) * NS_PER_S),
     film: prepareFilm(window, timestampNs),
   };

@@ -13,9 +13,11 @@ const LEG_MASS = 0.17;
 const CLEAR_SHARE = 0.6;
 /** The ground lies at most this many times as far below the head as the feet seem to. */
 const MAX_FLIGHT = 1.3;
+/** A cell is lit when this share of its shots have another colour than shade. */
+const LIT_SOLID = 0.7;
 const BODY_SOLID = 0.7;
 
-/** How many cells each row holds within a stride of the middle, beyond those of a quiet flank. */
+/** How many cells each row holds within a stride of the middle, beyond those of its flanks. */
 function rowMasses(overlay: Overlay, core: Core, clearContrast: number): number[] {
   const { solid, contrast, columns, rows, centre, shown } = overlay;
   const stride = Math.min(centre - 4, Math.ceil(core.rows / 2));
@@ -28,7 +30,9 @@ function rowMasses(overlay: Overlay, core: Core, clearContrast: number): number[
     const weigh = (column: number) =>
       Math.min(solid[row * columns + column], contrast[row * columns + column] / clearContrast);
     const noises = flanks.map((flank) => mean(flank.map(weigh)));
-    return sum(middle.map(weigh)) - (noises.length && Math.min(...noises) * middle.length);
+    // Someone else may fill one flank, and noise fills both.
+    const noise = noises.length && (Math.min(...noises) + mean(noises)) / 2;
+    return sum(middle.map(weigh)) - noise * middle.length;
   });
 }
 
@@ -42,7 +46,10 @@ export function measureHeight(overlay: Overlay, lit: Overlay, core: Core): numbe
   const masses = rowMasses(overlay, core, 1).map((_, i, all) =>
     median(all.slice(Math.max(0, i - 1), i + 2)),
   );
-  const knees = Math.floor(ABOVE_GROUND * core.rows);
+  // A shadow that lies against the feet is part of the core, but has the colour of shade.
+  const litCells = core.cells.filter((cell) => lit.solid[cell] > LIT_SOLID * overlay.solid[cell]);
+  const coreRows = Math.floor(quantile(litCells, 0.9) / overlay.columns) + 1 - core.top;
+  const knees = Math.floor(ABOVE_GROUND * coreRows);
   const trunk = quantile(masses.slice(0, knees + 1), 0.6);
   const shadow = knees + findValley(masses.slice(knees), trunk).rise + 1;
   // The feet are where the rows, less a toll each, have gathered most.
@@ -51,7 +58,7 @@ export function measureHeight(overlay: Overlay, lit: Overlay, core: Core): numbe
   const totals = rowMasses(lit, core, clear)
     .slice(0, shadow)
     .map((mass) => (gathered += Math.min(mass, 3 * toll) - toll));
-  const feet = Math.max(totals.indexOf(Math.max(...totals)) + 1, core.rows);
+  const feet = Math.max(totals.indexOf(Math.max(...totals)) + 1, coreRows);
   // A runner's feet are mostly in the air, and the shadow marks the ground better.
   return shadow < MAX_FLIGHT * feet ? shadow : feet;
 }

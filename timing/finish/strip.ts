@@ -56,25 +56,36 @@ export function createStrip(): Strip {
   };
 }
 
-export function sampleStrip({ samples }: Strip, frame: Frame, centre: number) {
+/** Where each sampled row begins in the three planes, for frames laid out like this one. */
+export function placeRows({ height, luma, cb, cr }: Frame): Int32Array {
+  'worklet';
+  const starts = new Int32Array(ROWS * CHANNELS);
+  for (let row = 0; row < ROWS; row++) {
+    const y = Math.floor(((row + 0.5) * height) / ROWS);
+    starts.set(
+      [y * luma.bytesPerRow, (y >> 1) * cb.bytesPerRow, (y >> 1) * cr.bytesPerRow],
+      row * CHANNELS,
+    );
+  }
+  return starts;
+}
+
+export function sampleStrip({ samples }: Strip, frame: Frame, starts: Int32Array, centre: number) {
   'worklet';
   const { width, height, luma, cb, cr } = frame;
   const reach = Math.floor((WIDTH_SHARE * Math.min(width, height)) / 3);
   const x = Math.max(reach, Math.min(width - 1 - reach, Math.round(centre)));
-  const { data: light, bytesPerRow: lumaStride } = luma;
-  const { data: blue, bytesPerRow: cbStride } = cb;
-  const { data: red, bytesPerRow: crStride } = cr;
-  const first = (x - reach) * luma.bytesPerSample;
-  const second = (x + reach) * luma.bytesPerSample;
+  const [light, blue, red] = [luma.data, cb.data, cr.data];
+  // Whole numbers stay on the interpreter's quick path.
+  const first = ((x - reach) * luma.bytesPerSample) | 0;
+  const second = ((x + reach) * luma.bytesPerSample) | 0;
   const chroma = (x >> 1) * cb.bytesPerSample;
   const black = frame.fullRange ? 0 : 16;
-  const halves = 2 * ROWS;
-  for (let half = 1, out = 0; half < halves; half += 2) {
-    const y = ((half * height) / halves) | 0;
-    const at = y * lumaStride;
-    samples[out++] = ((light[at + first] + light[at + second]) >> 1) - black;
-    samples[out++] = blue[(y >> 1) * cbStride + chroma] - 128;
-    samples[out++] = red[(y >> 1) * crStride + chroma] - 128;
+  for (let at = 0, end = samples.length; at < end; at += 3) {
+    const row = starts[at];
+    samples[at] = ((light[row + first] + light[row + second]) >> 1) - black;
+    samples[at + 1] = blue[starts[at + 1] + chroma] - 128;
+    samples[at + 2] = red[starts[at + 2] + chroma] - 128;
   }
 }
 
@@ -150,7 +161,7 @@ export function recordStrip(strip: Strip) {
   const values = strip.sorting.subarray(0, count);
   if (count === 1) background.set(samples);
   const { floor, perLight, perNoise } = LIMIT;
-  for (let row = 0, at = 0; row < limits.length; row++, at += 3) {
+  for (let row = 0, at = 0; row < ROWS; row++, at += 3) {
     const limit = limits[row];
     // Capped, so that a runner or a knock does not dull the strip for the next runner.
     const change = distance(samples, last, at, 1);

@@ -4,12 +4,12 @@ import type { Detection } from './detection';
 import { HIDDEN } from './foreground-mask';
 import { layOver, type Overlay, type Placed } from './overlay';
 import type { Grid } from './picture';
-import { measurePosture } from './posture';
+import { measurePosture, type Posture } from './posture';
 import { cutRegion } from './region-of-interest';
 import { fitTrajectory, register } from './registration';
 import { isShadow } from './shadow';
 import type { Shot } from './shot';
-import { findTorso } from './torso';
+import { findTorso, type Torso } from './torso';
 import type { Trajectory } from './trajectory';
 
 /** A detection's way past the line, measured closely. Lengths are in pixels. */
@@ -34,11 +34,15 @@ export type Track = {
 const BODY_SOLID = 0.6;
 /** A shot that shows less of it than this share of what the better shots do has it covered. */
 const MIN_SHOWN = 0.7;
-/** In body heights: how near a level trunk's edge must be to where its proportions put it. */
-const LEVEL_AGREEMENT = 0.05;
+/** In body heights: how near a bowed trunk's edge must be to where its proportions put it. */
+const AGREEMENT = { level: 0.05, leaning: 0.08 };
 /** And how much that is solid may lie beside a lone runner's trunk. */
 const MAX_BESIDE = 0.1;
 const MAX_TRUNK_DEPTH = 0.2;
+/** A smaller body's outline is too blurred for that. */
+const MIN_SHARP_COLUMNS = 85;
+/** In body heights a second. */
+const MIN_DIVE_SPEED = 1;
 
 /** Leaves out the shots in which a bystander, a flag or someone passing covers the body. */
 function dropCovered(placed: Placed[], grid: Grid, overlay: Overlay, direction: number) {
@@ -58,6 +62,20 @@ function dropCovered(placed: Placed[], grid: Grid, overlay: Overlay, direction: 
   });
   const least = Math.min(MIN_SHOWN * quantile(shown, 0.85), [...shown].sort((a, b) => b - a)[1]);
   return placed.filter((_, i) => shown[i] >= least);
+}
+
+/** Under a leaning runner's head, the edge that is found may be that of the waist or the hips. */
+function chooseTorso(edge: Torso | null, { torso, isLevel, isDiving, height }: Posture) {
+  if (!edge || !torso) return { torso: edge ?? torso, isSure: edge !== null };
+  const ahead = (edge.front - torso.front) / height;
+  const isSure = !isDiving && Math.abs(ahead) < (isLevel ? AGREEMENT.level : AGREEMENT.leaning);
+  return { torso: (isLevel ? isSure : ahead > 0) ? edge : torso, isSure };
+}
+
+/** Something solid beside the trunk, with nobody to account for it, is someone running abreast. */
+function isFlanked({ girth, height }: Posture, torso: Torso | null): boolean {
+  const depth = Math.min(torso?.depth ?? 0, MAX_TRUNK_DEPTH * height);
+  return height >= MIN_SHARP_COLUMNS && girth - depth > MAX_BESIDE * height;
 }
 
 /** Null for a shadow, and for someone who is in view too briefly to have a speed. */
@@ -90,25 +108,18 @@ export function measureTrack(
   const overlay = layOver(placed, grid, direction, reach);
   const posture = measurePosture(overlay, region);
   const height = posture.height * grid.stepX;
-  const edge = findTorso(overlay, region);
-  const { levelTorso } = posture;
-  // Below a level trunk's head, the first edge may be that of the hips.
-  const isLevel =
-    levelTorso !== null &&
-    !(edge && Math.abs(edge.front - levelTorso.front) < LEVEL_AGREEMENT * posture.height);
-  const torso = isLevel ? levelTorso : edge;
-  // Something solid beside the trunk, with nobody to account for it, is someone running abreast.
-  const beside = posture.girth - Math.min(torso?.depth ?? 0, MAX_TRUNK_DEPTH * posture.height);
-  const isFlanked =
-    others.every((other) => other.height < detection.height / 2) &&
-    beside > MAX_BESIDE * posture.height;
+  // A dog, a flag or an arm is level and slow, and a diving runner never.
+  if (posture.isLevel && Math.abs(trajectory.speed) < MIN_DIVE_SPEED * height) return null;
+  const { torso, isSure } = chooseTorso(findTorso(overlay, region), posture);
+  const isAlone = others.every((other) => other.height < detection.height / 2);
+  const isMerged = detection.isMerged || posture.isSquat || (isAlone && isFlanked(posture, torso));
   return {
     trajectory,
     torso: torso && {
       ahead: (torso.front - overlay.centre) * grid.stepX,
       depth: torso.depth * grid.stepX,
     },
-    isDoubtful: isLevel || detection.isMerged || region.isObscured || posture.isSquat || isFlanked,
+    isDoubtful: !isSure || isMerged || region.isObscured,
     height,
     times,
     lastX: places[places.length - 1],

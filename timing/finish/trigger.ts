@@ -11,7 +11,7 @@ const SAME_BODY_NS = 100 * NS_PER_MS;
 /** A new peak must rise by this share of the height, so that trailing legs do not make one. */
 const MIN_RISE = 0.03;
 /** Change on both sides of the line within this time may be someone whom the line did not show. */
-const SIDES = { withinNs: 600 * NS_PER_MS, thresholdShare: 0.6 };
+const SIDES = { withinNs: 600 * NS_PER_MS, thresholdShare: 0.45 };
 /** A sprinter can pass the line and both of its sides in a gap between frames this long. */
 const GAP = { minNs: 70 * NS_PER_MS, intervals: 2 };
 

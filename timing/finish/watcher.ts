@@ -70,13 +70,15 @@ function beginWatch(frame: Frame, lineX: number): Watch {
   'worklet';
   const { width, height, timestampNs } = frame;
   const rows = Math.min(SKETCHES.maxRows, Math.max(SKETCHES.minRows, SKETCHES.maxPixels / width));
+  // A small frame is quicker to copy whole, and then serves as its own photo.
+  const rowStep = width * height <= SKETCHES.maxPixels ? 1 : Math.ceil(height / rows);
   return {
     layout: describeLayout(frame),
     height,
     lineX,
-    band: createBand(),
+    band: createBand(frame),
     trigger: createTrigger(timestampNs),
-    sketches: createStore(frame, Math.ceil(height / rows), SKETCHES.kept, SKETCHES.bytes),
+    sketches: createStore(frame, rowStep, SKETCHES.kept, SKETCHES.bytes),
     photos: createStore(frame, 1, PHOTOS.kept, PHOTOS.bytes),
   };
 }
@@ -91,7 +93,8 @@ function keep({ sketches, photos, trigger, band }: Watch, frame: Frame) {
   forgetBefore(photos, timestampNs - PHOTOS.spanNs);
   // A runner reaches one side of the line before the line itself.
   const isBusy = band.line.cover + band.left.cover + band.right.cover > 0;
-  if (isBusy) keepFrame(photos, frame, { momentsNs, reachNs: PHOTOS.reachNs });
+  if (isBusy && sketches.rowStep > 1)
+    keepFrame(photos, frame, { momentsNs, reachNs: PHOTOS.reachNs });
 }
 
 function cutWindow(watch: Watch, isLast: boolean): CrossingWindow {
