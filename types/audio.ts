@@ -28,6 +28,8 @@ export type Shout = {
 export type Recognition = {
   /** How much the clip was START, from 0 to 1, where 0.5 is just enough to confirm it. */
   score: number;
+  /** The most that sounding like the runner may raise the score to: their "stop" does too. */
+  ceiling?: number;
   /** How the word sounded, for comparing it with the runner's own shouts. */
   features?: Float32Array;
 };
@@ -38,7 +40,7 @@ export type Recogniser = {
   recognise(samples: Float32Array): Promise<Recognition>;
 };
 
-/** Each sound fires either `onWord` or `onBurst`, once. An echo fires neither. */
+/** Each sound fires either `onWord` or `onBurst`, once, and not always in order. An echo fires neither. */
 export type VoiceEvents = {
   onWord(word: 'START', endTimestampNs: number, shout: Shout): void;
   /** A voice that was not confirmed as START. */

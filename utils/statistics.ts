@@ -20,6 +20,12 @@ export const mean = (values: number[]) => sum(values) / values.length;
 export const clamp = (value: number, low: number, high: number) =>
   Math.max(low, Math.min(high, value));
 
+export const logistic = (logOdds: number) => 1 / (1 + Math.exp(-logOdds));
+
+/** A chance whose log odds are greater by `shift`. 0 and 1 stay as they are. */
+export const shiftOdds = (chance: number, shift: number) =>
+  logistic(Math.log(chance / (1 - chance)) + shift);
+
 /** The integers from `from` up to, and without, `until`. */
 export const range = (from: number, until: number) =>
   Array.from({ length: Math.max(0, until - from) }, (_, i) => from + i);

@@ -38,7 +38,8 @@ async function locate(name: keyof typeof ASSETS): Promise<string> {
 
 async function load(): Promise<Recogniser> {
   const { InferenceSession, Tensor } = importRuntime();
-  const create = (path: unknown) => InferenceSession.create(String(path), SESSION_OPTIONS);
+  const create = (path: unknown, options: unknown) =>
+    InferenceSession.create(String(path), Object.assign({}, options, SESSION_OPTIONS));
   const loaded = await loadMoonshine({ Tensor, InferenceSession: { create } }, locate);
   // A clip of silence proves that the model runs, and spares the first word the warm-up.
   await loaded.recognise(new Float32Array(SAMPLE_RATE / 2));

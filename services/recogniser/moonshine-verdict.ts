@@ -1,3 +1,6 @@
+import type { Recognition } from '@/types/audio';
+import { logistic, sum } from '@/utils/statistics';
+
 /** Token ids of Moonshine's vocabulary, which is Llama's. */
 const BEGIN = 1;
 const END = 2;
@@ -11,35 +14,35 @@ const STOP = [22303, 5040, 16329, 9847];
  * "Let's". The first is often spent on "It" or "Oh" in noise, whereas the second must be a verb.
  */
 export const PROMPT = [BEGIN, ...LETS];
-/**
- * Whether it sounds like START at all. After "Let's" even a bark gets a tenth for "start", so that
- * opinion must be strong or have support: 0.9 needs 0.00015 unprompted, and 0.3 needs 0.012.
- */
-const LIKENESS = { promptedPower: 4, least: 1e-4 };
-/** Whether it is rather "stop", which passes that test too. The prompt leans towards "start". */
-const AGAINST_STOP = { promptedWeight: 0.35, leastLogOdds: 0.5 };
-/** Odds against a smaller chance than this are the model's noise. */
-const LEAST_STOP = 0.0005;
+/** The unprompted opinion is the noisier one. */
+const UNPROMPTED_WEIGHT = 0.5;
+/** The weighted log odds that just confirm START: against any other word, and against "stop". */
+const THRESHOLD = { any: -5.7, stop: 1 };
+/** A token this far below the likeliest so far adds nothing, which saves most of the work. */
+const NEGLIGIBLE = 10;
 
 function weigh(logits: Float32Array) {
-  const odds = Float64Array.from(logits, Math.exp);
-  // The model likes to say nothing of a lone word.
-  odds[END] = 0;
-  const all = odds.reduce((sum, value) => sum + value);
-  const [start, stop] = [START, STOP].map(
-    (ids) => ids.reduce((sum, id) => sum + odds[id], 0) / all,
-  );
-  return { start, logOdds: Math.log(start / (stop + LEAST_STOP)) };
+  const oddsOf = (ids: number[]) => sum(ids.map((id) => Math.exp(logits[id])));
+  const [start, stop] = [START, STOP].map(oddsOf);
+  const rivals = logits.slice();
+  // The model likes to say nothing of a lone word, so the end of the text is no rival.
+  for (const id of [END, ...START]) rivals[id] = -Infinity;
+  let [others, least] = [0, -Infinity];
+  for (let id = 0, count = rivals.length; id < count; id++) {
+    const logit = rivals[id];
+    if (logit <= least) continue;
+    others += Math.exp(logit);
+    least = Math.max(least, logit - NEGLIGIBLE);
+  }
+  return { any: Math.log(start / others), stop: Math.log(start / stop) };
 }
 
 /** `logits` has a row for each token of `PROMPT`. */
-export function scoreStart(logits: Float32Array): number {
+export function scoreStart(logits: Float32Array): Recognition {
   const vocabulary = logits.length / PROMPT.length;
   const unprompted = weigh(logits.subarray(0, vocabulary));
   const prompted = weigh(logits.subarray(-vocabulary));
-  const likeness = unprompted.start * prompted.start ** LIKENESS.promptedPower;
-  const { promptedWeight, leastLogOdds } = AGAINST_STOP;
-  const logOdds = (1 - promptedWeight) * unprompted.logOdds + promptedWeight * prompted.logOdds;
-  const margin = Math.min(Math.log(likeness / LIKENESS.least) / 3, logOdds - leastLogOdds);
-  return 1 / (1 + Math.exp(-margin));
+  const against = (rival: keyof typeof THRESHOLD) =>
+    logistic(prompted[rival] + UNPROMPTED_WEIGHT * unprompted[rival] - THRESHOLD[rival]);
+  return { score: Math.min(against('any'), against('stop')), ceiling: against('stop') };
 }

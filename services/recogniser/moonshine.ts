@@ -3,8 +3,6 @@ import type * as Onnx from 'onnxruntime-common';
 import { SAMPLE_RATE } from '@/constants/audio';
 import type { Recogniser } from '@/types/audio';
 
-import { cancelEcho } from './moonshine-echo';
-import { reduceNoise } from './moonshine-noise';
 import { PROMPT, scoreStart } from './moonshine-verdict';
 
 export const MODEL_FILES = ['encoder_model.onnx', 'decoder_model_merged.onnx'] as const;
@@ -14,6 +12,14 @@ const PADDING = { before: 0.2 * SAMPLE_RATE, after: 0.3 * SAMPLE_RATE };
 const LAYERS = 6;
 const EMPTY_CACHE_SHAPE = [0, 8, 1, 36];
 const WIDTH = 288;
+/** A clip's edges hold more of the background than of the word. */
+const POOLED = { parts: 6, skipBefore: 0.2 * SAMPLE_RATE, skipAfter: 0.15 * SAMPLE_RATE };
+const SESSION_OPTIONS: Onnx.InferenceSession.SessionOptions = {
+  // The higher levels make native ONNX Runtime 1.26 refuse the decoder.
+  graphOptimizationLevel: 'basic',
+  // Lets the vocabulary's weights be unpacked once, and not for every clip.
+  extra: { session: { disable_quant_qdq: '1' } },
+};
 
 /** onnxruntime-web or onnxruntime-react-native. */
 type Runtime = Pick<typeof Onnx, 'InferenceSession' | 'Tensor'>;
@@ -30,10 +36,25 @@ function emptyCache({ Tensor }: Runtime): Record<string, Onnx.Tensor> {
   return cache;
 }
 
-function meanFrame(frames: Float32Array): Float32Array {
-  const mean = new Float32Array(WIDTH);
-  for (let i = 0; i < frames.length; i++) mean[i % WIDTH] += (frames[i] * WIDTH) / frames.length;
-  return mean;
+/** The encoder's mean output over each of a few equal parts of the word. */
+function poolFrames(frames: Float32Array, paddedLength: number): Float32Array {
+  const count = frames.length / WIDTH;
+  const frameAt = (sample: number) => Math.round((sample / paddedLength) * count);
+  const first = frameAt(PADDING.before + POOLED.skipBefore);
+  const length = Math.max(
+    POOLED.parts,
+    frameAt(paddedLength - PADDING.after - POOLED.skipAfter) - first,
+  );
+  const pooled = new Float32Array(POOLED.parts * WIDTH);
+  for (let part = 0; part < POOLED.parts; part++) {
+    const [from, to] = [part, part + 1].map((edge) => first + (edge * length) / POOLED.parts);
+    for (let frame = Math.floor(from); frame < to; frame++) {
+      const weight = (Math.min(to, frame + 1) - Math.max(from, frame)) / (to - from);
+      for (let i = 0; i < WIDTH; i++)
+        pooled[part * WIDTH + i] += weight * frames[frame * WIDTH + i];
+    }
+  }
+  return pooled;
 }
 
 /** Moonshine tiny as a recogniser, for phones, the browser's worker and Node alike. */
@@ -41,14 +62,16 @@ export async function loadMoonshine(runtime: Runtime, locate: ModelSource): Prom
   const { InferenceSession, Tensor } = runtime;
   // The two branches are separate overloads.
   const open = (source: Uint8Array | string) =>
-    typeof source === 'string' ? InferenceSession.create(source) : InferenceSession.create(source);
+    typeof source === 'string'
+      ? InferenceSession.create(source, SESSION_OPTIONS)
+      : InferenceSession.create(source, SESSION_OPTIONS);
   const [encoderSource, decoderSource] = await Promise.all(MODEL_FILES.map(locate));
   const encoder = await open(encoderSource);
   const decoder = await open(decoderSource);
   return {
     async recognise(samples) {
       const padded = new Float32Array(PADDING.before + samples.length + PADDING.after);
-      padded.set(reduceNoise(cancelEcho(samples)), PADDING.before);
+      padded.set(samples, PADDING.before);
       const encoded = await encoder.run({ input_values: new Tensor(padded, [1, padded.length]) });
       const { logits } = await decoder.run({
         ...emptyCache(runtime),
@@ -57,8 +80,8 @@ export async function loadMoonshine(runtime: Runtime, locate: ModelSource): Prom
         use_cache_branch: new Tensor('bool', [false]),
       });
       return {
-        score: scoreStart(logits.data as Float32Array),
-        features: meanFrame(encoded.last_hidden_state.data as Float32Array),
+        ...scoreStart(logits.data as Float32Array),
+        features: poolFrames(encoded.last_hidden_state.data as Float32Array, padded.length),
       };
     },
   };

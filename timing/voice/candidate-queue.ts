@@ -1,18 +1,18 @@
-import type { Candidate } from './listener';
+import type { Candidate } from './candidate';
 
 /** Holds all of "ready, set, start", and keeps the beep prompt when the recogniser is slow. */
 const MAX_WAITING = 3;
 
 function leastPromisingFirst(a: Candidate, b: Candidate): number {
-  return Number(a.isVoice) - Number(b.isVoice) || a.sound.snrDb - b.sound.snrDb;
+  return Number(a.isVoice) - Number(b.isVoice) || a.snrDb - b.snrDb;
 }
 
 /** Hands candidates to `check` one at a time, oldest first. */
-export function createCandidateQueue(
-  check: (candidate: Candidate) => Promise<void>,
-  onDropped: (candidate: Candidate) => void,
+export function createCandidateQueue<T extends Candidate>(
+  check: (candidate: T) => Promise<void>,
+  onDropped: (candidate: T) => void,
 ) {
-  let waiting: Candidate[] = [];
+  let waiting: T[] = [];
   let working: Promise<void> | null = null;
 
   async function work(): Promise<void> {
@@ -24,7 +24,7 @@ export function createCandidateQueue(
   }
 
   return {
-    add(candidate: Candidate): void {
+    add(candidate: T): void {
       waiting.push(candidate);
       if (waiting.length > MAX_WAITING) {
         const [dropped] = [...waiting].sort(leastPromisingFirst);

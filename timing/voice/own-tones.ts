@@ -3,7 +3,7 @@ import { TONES } from '@/constants/tones';
 
 import { notch } from './biquad';
 
-/** Narrow enough to leave a vowel whole, wide enough to stop ringing within a few steps. */
+/** Narrow enough to leave a vowel whole, wide enough to stop ringing within a few hops. */
 const NOTCH_WIDTH_HZ = 70;
 /** A speaker's delay is only roughly known, and the tone echoes. */
 const MARGIN_NS = { before: 100 * NS_PER_MS, after: 300 * NS_PER_MS };

@@ -1,11 +1,12 @@
 /** The latest values of an endless series, read by their place in the whole series. */
 export class Ring {
-  /** How many values were ever added. */
-  length = 0;
+  /** The place of the next value. */
+  length: number;
   private readonly values: Float64Array;
 
-  constructor(capacity: number) {
+  constructor(capacity: number, firstPlace = 0) {
     this.values = new Float64Array(capacity);
+    this.length = firstPlace;
   }
 
   push(value: number): void {
@@ -22,6 +23,10 @@ export class Ring {
   at(index: number): number {
     const isKept = index >= 0 && index < this.length && index >= this.length - this.values.length;
     return isKept ? this.values[index % this.values.length] : 0;
+  }
+
+  max(from: number, to: number): number {
+    return Math.max(0, ...this.slice(from, to));
   }
 
   /** A copy of as much of the range as is kept. */

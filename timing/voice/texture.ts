@@ -1,83 +1,75 @@
 import { SAMPLE_RATE } from '@/constants/audio';
+import { mean, range, sum } from '@/utils/statistics';
 
 import { highPass, lowPass } from './biquad';
-import type { SoundTrack } from './sound-track';
-import { SAMPLES_PER_STEP, steps } from './steps';
+import { hops } from './hops';
+import type { Sound } from './sound';
 import type { Vowel } from './vowel-finder';
 
 export type Texture = {
-  /** How well the sound repeats at a voice's pitch, which may glide. Up to 1. */
+  /** How well the sound repeats at a voice's pitch. Up to 1. */
   voicing: number;
   /** How well it repeats many periods later, as a beep or a horn does and a throat does not. */
   steadiness: number;
   /** Where its power lies within the band of the low harmonics. */
   centreHz: number;
+  /** How long its strength is spread over, which the smoothed loudness overstates for a click. */
+  spreadMs: number;
 };
 
-/** The low harmonics keep their shape best while the pitch glides. */
 const BAND_HZ = { low: 300, high: 1200 };
 /** That band survives dropping samples, which saves most of the work. */
-const THINNING = 2;
-const RATE = SAMPLE_RATE / THINNING;
+const DECIMATION = 2;
+const RATE = SAMPLE_RATE / DECIMATION;
 const count = (ms: number) => Math.round((RATE * ms) / 1000);
 
 /** The release of the t, before the voice sets in. */
-const ATTACK_STEPS = steps(10);
-const EXAMINED_STEPS = steps(120);
+const ATTACK_HOPS = hops(10);
+const EXAMINED_HOPS = hops(120);
+const BLOCK_MS = 10;
 const FRAME = count(20);
-/** From a deep voice at 70 Hz to 400 Hz. A higher one repeats at a multiple of its period. */
-const PITCH_LAGS = { from: count(2.5), to: count(14) };
-/** How far the period may move from one frame to the next. */
-const GLIDE = count(0.5);
-const LONG_LAGS = { from: count(36), to: count(39) };
+const LONG_LAGS = range(count(36), count(39));
 
-function correlations(sound: Float32Array, start: number, lags: typeof PITCH_LAGS): number[] {
+function measureSteadiness(wave: Float32Array): number {
   const dot = (first: number, second: number) => {
     let sum = 0;
-    for (let i = 0, frame = FRAME; i < frame; i += 2) sum += sound[first + i] * sound[second + i];
+    for (let i = 0, frame = FRAME; i < frame; i += 2) sum += wave[first + i] * wave[second + i];
     return sum;
   };
-  const energy = dot(start, start);
-  return Array.from({ length: lags.to - lags.from }, (_, i) => {
-    const later = start + lags.from + i;
-    return dot(start, later) / Math.sqrt(energy * dot(later, later)) || 0;
-  });
-}
-
-/** The best mean correlation over successive frames, with a lag that moves by `glide` at most. */
-function bestRepetition(sound: Float32Array, lags: typeof PITCH_LAGS, glide: number): number {
-  const frames = Math.floor((sound.length - lags.to) / FRAME);
-  let totals = correlations(sound, 0, lags);
-  for (let frame = 1; frame < frames; frame++) {
-    const before = totals;
-    totals = correlations(sound, frame * FRAME, lags).map(
-      (value, i) => value + Math.max(...before.slice(Math.max(0, i - glide), i + glide + 1)),
-    );
-  }
-  return Math.max(...totals) / frames;
+  const correlation = (a: number, b: number) => dot(a, b) / Math.sqrt(dot(a, a) * dot(b, b)) || 0;
+  const frames = Math.floor((wave.length - Math.max(...LONG_LAGS)) / FRAME);
+  const starts = range(0, frames).map((frame) => frame * FRAME);
+  return Math.max(...LONG_LAGS.map((lag) => mean(starts.map((at) => correlation(at, at + lag)))));
 }
 
 /** The higher a sound, the less each sample resembles the one before it. */
-function centreHz(sound: Float32Array): number {
+function measureCentreHz(wave: Float32Array): number {
   let [energy, product] = [0, 0];
-  for (let i = 1; i < sound.length; i++) {
-    energy += sound[i] * sound[i];
-    product += sound[i] * sound[i - 1];
+  for (let i = 1; i < wave.length; i++) {
+    energy += wave[i] * wave[i];
+    product += wave[i] * wave[i - 1];
   }
   return (Math.acos(product / energy) * RATE) / (2 * Math.PI);
 }
 
-export function measureTexture(track: SoundTrack, vowel: Vowel): Texture {
-  const from = (vowel.rise + ATTACK_STEPS) * SAMPLES_PER_STEP;
-  const band = Float32Array.from(
-    track.samples.slice(from, from + EXAMINED_STEPS * SAMPLES_PER_STEP),
+function measureSpreadMs(wave: Float32Array): number {
+  const block = count(BLOCK_MS);
+  const levels = range(0, wave.length / block).map((i) =>
+    Math.hypot(...wave.subarray(i * block, (i + 1) * block)),
   );
+  return (sum(levels) / Math.hypot(...levels)) ** 2 * BLOCK_MS;
+}
+
+export function measureTexture(sound: Sound, { rise, fall }: Vowel): Texture {
+  const from = rise + ATTACK_HOPS;
+  const band = sound.cut(from, from + EXAMINED_HOPS);
   highPass(BAND_HZ.low)(band);
   lowPass(BAND_HZ.high)(band);
-  const sound = new Float32Array(band.length / THINNING).map((_, i) => band[i * THINNING]);
+  const wave = new Float32Array(band.length / DECIMATION).map((_, i) => band[i * DECIMATION]);
   return {
-    voicing: bestRepetition(sound, PITCH_LAGS, GLIDE),
-    steadiness: bestRepetition(sound, LONG_LAGS, 0),
-    centreHz: centreHz(sound),
+    voicing: mean([...sound.periodicity.slice(from, Math.min(fall, from + EXAMINED_HOPS))]),
+    steadiness: measureSteadiness(wave),
+    centreHz: measureCentreHz(wave),
+    spreadMs: measureSpreadMs(wave),
   };
 }

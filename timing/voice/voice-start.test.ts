@@ -1,7 +1,7 @@
 import { TONES } from '@/constants/tones';
 
 import { armed, chunksOf, listen } from './testing/listen';
-import { footstep, mix, noise, scaled, tone, vowel } from './testing/sounds';
+import { footstep, mix, noise, roughVowel, scaled, tone, vowel } from './testing/sounds';
 
 const word = vowel();
 const quiet = (seconds = 3) => noise(seconds, 0.001);
@@ -29,25 +29,27 @@ describe('words and bursts', () => {
     expect(heard.words).toEqual([]);
   });
 
-  it('reports a rough sound only once it is confirmed', async () => {
-    const rough = mix(quiet(), [1, noise(0.12, 0.3)]);
-    expect((await listen(rough, { isStart: never })).bursts).toEqual([]);
-    const { words, bursts } = await listen(rough);
-    expect(words).toHaveLength(1);
-    expect(bursts).toEqual([]);
+  it('confirms or offers a short, barked START that has no pitch', async () => {
+    const barked = mix(quiet(), [1, roughVowel(0.09)]);
+    expect(tenths((await listen(barked)).words)).toEqual([1.3]);
+    expect(tenths((await listen(barked, { isStart: never })).bursts)).toEqual([1.3]);
   });
 
-  it('asks about a sound as short and rough as a bark if it follows a hiss', async () => {
-    const { words } = await listen(
-      mix(quiet(), [0.82, tone(0.1, 5000, 0.03)], [1, noise(0.085, 0.3)]),
-    );
-    expect(words).toHaveLength(1);
+  it('offers a bird only if it comes close to being START', async () => {
+    const bird = mix(quiet(), [1, vowel({ pitchHz: 1550 })]);
+    expect((await listen(bird, { isStart: async () => 0.1 })).bursts).toEqual([]);
+    expect((await listen(bird, { isStart: async () => 0.7 })).bursts).toHaveLength(1);
+  });
+
+  it('takes the faint first vowel of "estart" for part of the word', async () => {
+    const estart = mix(take, [0.8, scaled(vowel({ seconds: 0.1 }), 0.2)]);
+    expect(await listen(estart)).toMatchObject({ words: [expect.closeTo(1.35, 1)], bursts: [] });
   });
 
   it.each([
     ['steady noise', noise(30, 0.1)],
     ['silence', new Float32Array(48_000)],
-    ['a bark', mix(quiet(), [1, noise(0.085, 0.3)])],
+    ['a scrape', mix(quiet(), [1, noise(0.05, 0.3)])],
     ['footsteps', mix(quiet(), [1, footstep()], [1.25, footstep()], [1.5, footstep()])],
   ])('asks nothing about %s', async (_, samples) => {
     expect((await listen(samples)).clips.length).toBe(0);
@@ -63,31 +65,64 @@ describe('words and bursts', () => {
   });
 });
 
+describe('neighbours', () => {
+  const other = vowel({ pitchHz: 210 });
+
+  it('confirms both of two equally loud STARTs half a second apart', async () => {
+    const { words } = await listen(mix(take, [0.5, other]));
+    expect(tenths(words)).toEqual([0.9, 1.4]);
+  });
+
+  it('reports nothing of late echoes, confirmed or not', async () => {
+    const echoed = mix(take, [1.4, scaled(word, 0.6)], [1.8, scaled(word, 0.4)]);
+    expect(await listen(echoed)).toMatchObject({ words: [expect.closeTo(1.35, 1)], bursts: [] });
+    expect(tenths((await listen(echoed, { isStart: never })).bursts)).toEqual([1.4]);
+  });
+
+  it('takes a much fainter second START for a blurred echo', async () => {
+    const heard = await listen(mix(take, [1.8, scaled(other, 0.3)]));
+    expect(heard).toMatchObject({ words: [expect.closeTo(1.35, 1)], bursts: [] });
+  });
+
+  it('confirms the last word of a phrase, and no word in its middle', async () => {
+    const phrase = mix(take, [0.55, other], [1.45, vowel({ pitchHz: 120 })]);
+    const isStart = jest.fn().mockResolvedValueOnce(0).mockResolvedValue(1);
+    const { words, bursts, shouts } = await listen(phrase, { isStart });
+    expect([tenths(bursts), tenths(words)]).toEqual([[0.9, 1.4], [1.8]]);
+    expect(shouts[1]).toMatchObject({ score: 0, voiceprint: null });
+  });
+
+  it('confirms START over quieter talk', async () => {
+    const talk = [0.2, 0.6, 1.4, 1.8].map((atS) => [atS, scaled(other, 0.3)]);
+    expect(tenths((await listen(mix(take, ...talk))).words)).toContain(1.4);
+  });
+});
+
 describe('clips', () => {
   it('are levelled', async () => {
     const { clips } = await listen(scaled(take, 0.01));
     expect(peakOf(clips[0])).toBeCloseTo(0.9);
   });
 
-  it('hold one word each of a quick "ready, set, start"', async () => {
+  it('stop short of the words on either side', async () => {
     const phrase = mix(quiet(), [1, word], [1.36, word], [1.72, word]);
     const { clips } = await listen(phrase, { isStart: never });
     const loudSeconds = (clip) => {
       const isLoud = (value) => Math.abs(value) > 0.2;
       return (clip.findLastIndex(isLoud) - clip.findIndex(isLoud)) / 16_000;
     };
-    expect(tenths(clips.map(loudSeconds))).toEqual([0.2, 0.2, 0.2]);
+    expect(tenths(clips.map(loudSeconds))).toEqual([0.2, 0.2]);
   });
 
-  it('keep a hiss that lies under a horn, for the louder word only', async () => {
-    const hissBefore = async (hornAmplitude) => {
+  it('keep a fricative that lies under a horn, for the louder word only', async () => {
+    const fricativeBefore = async (hornAmplitude) => {
       const horn = tone(0.12, 800, hornAmplitude);
       const samples = mix(take, [0.8, horn], [0.8, tone(0.1, 5000, 0.03)]);
       const { clips } = await listen(samples, { isStart: never });
       return clips.at(-1).findIndex((value) => Math.abs(value) > 0.4) / 16_000;
     };
-    expect(await hissBefore(0.06)).toBeGreaterThan(0.2);
-    expect(await hissBefore(0.5)).toBeLessThan(0.1);
+    expect(await fricativeBefore(0.06)).toBeGreaterThan(0.2);
+    expect(await fricativeBefore(0.5)).toBeLessThan(0.1);
   });
 });
 
@@ -132,13 +167,14 @@ describe('a slow recogniser', () => {
     const { answers, isStart } = slowRecogniser();
     const { voice, heard } = armed(isStart);
     const gains = [0.1, 0.1, 1, 0.1, 0.1, 0.5, 0.1, 0.8, 0.1];
-    feed(voice, mix(quiet(11), ...gains.map((gain, i) => [1 + i, scaled(word, gain)])));
+    feed(voice, mix(quiet(19), ...gains.map((gain, i) => [1 + 2 * i, scaled(word, gain)])));
     for (let i = 0; i < answers.length; i++) {
       expect(answers).toHaveLength(i + 1);
       answers[i](true);
       await new Promise(setImmediate);
     }
-    expect(tenths(heard.words)).toEqual([1.4, 3.4, 6.4, 8.4]);
+    expect(tenths(heard.words)).toEqual([1.4, 5.4, 11.4, 15.4]);
+    expect(heard.bursts).toHaveLength(5);
   });
 
   it.each(['stop', 'arm'])('is not listened to after %s', async (action) => {
@@ -158,7 +194,58 @@ it('reports a broken recogniser and keeps listening', async () => {
   const isStart = jest.fn().mockRejectedValueOnce(error).mockResolvedValue(true);
   const heard = await listen(mix(take, [2.2, word]), { isStart });
   expect(heard.errors).toEqual([error]);
-  expect(tenths(heard.words)).toEqual([2.6]);
+  expect([tenths(heard.bursts), tenths(heard.words)]).toEqual([[1.4], [2.6]]);
+});
+
+describe('two recognisers', () => {
+  const broken = () => Promise.reject(new Error('Broken.'));
+  const always = async () => true;
+
+  it.each([
+    [never, always],
+    [broken, always],
+    [always, broken],
+  ])('confirm if either does (%#)', async (...isStart) => {
+    const heard = await listen(take, { isStart });
+    expect(heard).toMatchObject({ words: [expect.any(Number)], bursts: [], errors: [] });
+  });
+
+  it('report an error only when both fail', async () => {
+    expect((await listen(take, { isStart: [broken, never] })).errors).toEqual([]);
+    expect((await listen(take, { isStart: [broken, broken] })).errors).toHaveLength(1);
+  });
+
+  it('never keep START waiting for a second opinion on the word before', async () => {
+    const second = slowRecogniser();
+    const first = jest.fn().mockResolvedValueOnce(0).mockResolvedValue(1);
+    const { voice, heard } = armed([first, second.isStart]);
+    feed(voice, mix(take, [2, word]));
+    await new Promise(setImmediate);
+    expect([tenths(heard.words), heard.bursts]).toEqual([[2.4], []]);
+    second.answers[0](false);
+    await voice.settled();
+    expect([tenths(heard.bursts), second.answers.length]).toEqual([[1.4], 1]);
+  });
+});
+
+describe("the runner's own voice", () => {
+  const own = Float32Array.of(1, 2, 3);
+  const hear = async (recognition) => {
+    const [{ voiceprint }] = (await listen(take, { isStart: () => ({ score: 1, features: own }) }))
+      .shouts;
+    const heard = await listen(take, { isStart: () => recognition, voiceprints: [voiceprint] });
+    return heard.words.length;
+  };
+
+  it.each([
+    ['confirms a doubtful START', { score: 0.1, features: own }, 1],
+    ['does nothing for another voice', { score: 0.1, features: Float32Array.of(3, 0, 1) }, 0],
+    ['does not shut another voice out', { score: 0.6, features: Float32Array.of(3, 0, 1) }, 1],
+    ['does not turn "stop" into START', { score: 0.1, ceiling: 0.3, features: own }, 0],
+    ['does not confirm a clearly different word', { score: 0.0001, features: own }, 0],
+  ])('%s', async (_, recognition, words) => {
+    expect(await hear(recognition)).toBe(words);
+  });
 });
 
 it('falls silent when a handler stops it in the middle of a chunk', async () => {

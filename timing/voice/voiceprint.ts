@@ -1,23 +1,64 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 
-import type { Voiceprint } from '@/types/audio';
+import type { Recognition, Voiceprint } from '@/types/audio';
+import { clamp, mean, shiftOdds, sum } from '@/utils/statistics';
+
+type Manner = { vowelMs: number; isUnsure: boolean };
+
+/** Features made in another way are not comparable, and such a voiceprint resembles nothing. */
+const FORMAT = /^1:(\d+):([01]):((?:[\w+/]{4})+)$/;
+/** A few are compared, so that one odd shout counts little and several athletes can share. */
+const NEAREST = 3;
+/** How the log odds of START rise with similarity. Other words and noises reach only the first. */
+const GAINS = [
+  { from: 0.78, slope: 15, most: 1.1 },
+  { from: 0.89, slope: 100, most: 6 },
+];
+/** So many of the runner's shouts must have ended the same way, and within this. */
+const HABIT = { shouts: 2, withinMs: 50 };
 
 /** Only the direction of the features counts, so a byte for each is enough. */
-export function toVoiceprint(features: Float32Array): Voiceprint {
+export function toVoiceprint(features: Float32Array, { vowelMs, isUnsure }: Manner): Voiceprint {
   const largest = features.reduce((most, value) => Math.max(most, Math.abs(value)), 0);
   const bytes = Int8Array.from(features, (value) => Math.round((127 * value) / largest));
-  return fromByteArray(new Uint8Array(bytes.buffer));
+  return `1:${Math.round(vowelMs)}:${Number(isUnsure)}:${fromByteArray(new Uint8Array(bytes.buffer))}`;
 }
 
-/** The cosine of the angle between two voiceprints. */
+function parse(voiceprint: Voiceprint) {
+  const [, vowelMs, isUnsure, bytes = ''] = FORMAT.exec(voiceprint) ?? [];
+  return { vowelMs: Number(vowelMs), isUnsure: isUnsure === '1', bytes };
+}
+
+/** The cosine of the angle between two voiceprints' features. */
 export function similarity(first: Voiceprint, second: Voiceprint): number {
-  if (first.length !== second.length) return 0;
-  const [a, b] = [first, second].map((print) => new Int8Array(toByteArray(print)));
+  const [a, b] = [first, second].map((print) => new Int8Array(toByteArray(parse(print).bytes)));
+  if (a.length !== b.length) return 0;
   let [ab, aa, bb] = [0, 0, 0];
-  for (let i = 0; i < a.length; i++) {
+  for (let i = 0, count = a.length; i < count; i++) {
     ab += a[i] * b[i];
     aa += a[i] * a[i];
     bb += b[i] * b[i];
   }
   return ab / Math.sqrt(aa * bb) || 0;
+}
+
+/** Raises the score of a shout that sounds like the runner's own. It never lowers one. */
+export function favourOwnVoice(
+  { score, ceiling = 1 }: Recognition,
+  voiceprint: Voiceprint,
+  own: Voiceprint[],
+): number {
+  if (own.length === 0) return score;
+  const similarities = own.map((other) => similarity(voiceprint, other)).sort((a, b) => b - a);
+  const nearness = mean(similarities.slice(0, NEAREST));
+  const gain = sum(GAINS.map(({ from, slope, most }) => clamp((nearness - from) * slope, 0, most)));
+  return Math.max(score, Math.min(ceiling, shiftOdds(score, gain)));
+}
+
+/** An end that the sound leaves unsure is to be trusted if the runner's shouts always end so. */
+export function isUsualEnd(vowelMs: number, own: Voiceprint[]): boolean {
+  const alike = own
+    .map(parse)
+    .filter((usual) => usual.isUnsure && Math.abs(usual.vowelMs - vowelMs) <= HABIT.withinMs);
+  return alike.length >= HABIT.shouts;
 }

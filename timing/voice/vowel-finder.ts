@@ -1,41 +1,68 @@
+import { fromDb, HOP_MS, hops } from './hops';
 import type { Ring } from './ring';
-import { fromDb, STEP_MS, steps, toDb } from './steps';
 
-/** Places are in steps. */
+/** Places are in hops. */
 export type Vowel = {
   rise: number;
-  /** With a fraction. */
+  top: number;
+  /** Where it had clearly fallen. `findVowelEnd` looks closer. */
   fall: number;
-  /** The loudness at its peak, background included. */
+  /** The loudness at `top`, background included. */
   peak: number;
-  /** The peak as a multiple of the background. */
-  prominence: number;
+  background: number;
   /** How long it sounded, its quieter tail included. */
   bodyMs: number;
 };
 
-const MIN_PROMINENCE = fromDb(4.5);
-/** The peak is let sag with a drawn-out shout, but more slowly than a hall's echo dies. */
-const SAG = { afterMs: 200, dbPerS: 12 };
-/**
- * The fall is the mean of the moments at which the vowel drops through each level in this range.
- * Nearer the peak a wobble would count as the fall, and further down an echo delays it.
- */
-const FALL_DB = { from: 2, to: 5.5 };
+const MIN_PROMINENCE = fromDb(8);
 const FALLEN = fromDb(-6.5);
 /** A creaky voice dips and comes back sooner than a new syllable could begin. */
-const DIP_STEPS = steps(60);
+const DIP_HOPS = hops(60);
 const RECOVERED = fromDb(-4);
 /** Some speakers peak early and trail off, so the length is taken well below the peak. */
 const BODY = fromDb(-11.5);
-const BODY_REACH = { before: steps(30), after: steps(100) };
+const BODY_REACH = { before: hops(30), after: hops(100) };
+/** How much must have been heard after a hop before it is examined. */
+export const LOOK_AHEAD_HOPS = BODY_REACH.after;
 /** Anything shorter is a click or a footstep, and anything longer is no word. */
-const MIN_BODY_MS = 80;
-const MAX_STEPS = steps(1300);
+const MIN_BODY_MS = 85;
+const MAX_HOPS = hops(1300);
 
-/** Follows the loudness step by step, and reports each stretch that stood out and then fell. */
+/** Levels are measured above the background, so that noise does not delay a fall. */
+function hasFallen(loudness: Ring, hop: number, peak: number, background: number): boolean {
+  return (
+    loudness.at(hop) - background <= (peak - background) * FALLEN &&
+    loudness.max(hop, hop + DIP_HOPS) - background <= (peak - background) * RECOVERED
+  );
+}
+
+/** The vowel that peaks at `top`, if it is one and rose after `earliest`. */
+export function describeVowel(
+  loudness: Ring,
+  top: number,
+  background: number,
+  earliest: number,
+): Vowel | null {
+  const peak = loudness.at(top);
+  if (peak < background * MIN_PROMINENCE) return null;
+  const isAbove = (hop: number, share: number) =>
+    loudness.at(hop) - background > (peak - background) * share;
+  let [rise, fall] = [top, top];
+  while (!hasFallen(loudness, fall, peak, background)) fall++;
+  while (rise > earliest && isAbove(rise - 1, FALLEN)) rise--;
+  // What never rose is the tail of the vowel before it.
+  if (rise <= earliest || fall - rise > MAX_HOPS) return null;
+
+  let [first, last] = [rise, fall];
+  while (first > rise - BODY_REACH.before && isAbove(first - 1, BODY)) first--;
+  while (last < fall + BODY_REACH.after && isAbove(last, BODY)) last++;
+  const bodyMs = (last - first) * HOP_MS;
+  return bodyMs < MIN_BODY_MS ? null : { rise, top, fall, peak, background, bodyMs };
+}
+
+/** Follows the loudness hop by hop, and reports each stretch that stood out and then fell. */
 export class VowelFinder {
-  private peakStep = 0;
+  private top = 0;
   private lastFall = -Infinity;
   private readonly loudness: Ring;
 
@@ -43,65 +70,15 @@ export class VowelFinder {
     this.loudness = loudness;
   }
 
-  /** Call for every step in turn, once the loudness just after it is known too. */
-  examine(step: number, background: number): Vowel | null {
-    const { loudness } = this;
-    const now = loudness.at(step);
-    const held = this.heldPeak(step);
-    if (now >= held) this.peakStep = step;
-    if (now >= held || held <= background) return null;
-    if (this.shareOfPeak(step, now, background) > FALLEN) return null;
-    const soon = Math.max(...loudness.slice(step, step + DIP_STEPS));
-    if (this.shareOfPeak(step, soon, background) > RECOVERED) return null;
-
-    const vowel = this.describe(step, background);
-    this.peakStep = step;
-    if (vowel) this.lastFall = step;
+  /** Call for every hop in turn. */
+  examine(hop: number, background: number): Vowel | null {
+    const { loudness, top } = this;
+    const peak = loudness.at(top);
+    const isRising = loudness.at(hop) >= peak || peak <= background;
+    if (!isRising && !hasFallen(loudness, hop, peak, background)) return null;
+    this.top = hop;
+    const vowel = isRising ? null : describeVowel(loudness, top, background, this.lastFall);
+    if (vowel) this.lastFall = hop;
     return vowel;
-  }
-
-  private describe(end: number, background: number): Vowel | null {
-    const { loudness, peakStep } = this;
-    const top = loudness.at(peakStep);
-    if (top < background * MIN_PROMINENCE) return null;
-    let rise = peakStep;
-    while (loudness.at(rise - 1) - background > (top - background) * FALLEN) {
-      // What never rose is the tail of the vowel before it.
-      if (--rise <= this.lastFall || end - rise > MAX_STEPS) return null;
-    }
-    const peak = Math.max(...loudness.slice(rise, end));
-    // After a click, a vowel that it interrupted goes on, whereas its own tail drops at once.
-    if (top < peak * RECOVERED && end - peakStep < DIP_STEPS) return null;
-    const isBody = (step: number) => loudness.at(step) - background > (peak - background) * BODY;
-    let [first, last] = [rise, end];
-    while (first > rise - BODY_REACH.before && isBody(first - 1)) first--;
-    while (last < end + BODY_REACH.after && isBody(last)) last++;
-    const bodyMs = (last - first) * STEP_MS;
-    if (bodyMs < MIN_BODY_MS) return null;
-    const fall = this.findFall(end, background);
-    return { rise, fall, peak, prominence: peak / background, bodyMs };
-  }
-
-  private findFall(end: number, background: number): number {
-    let fall = this.peakStep;
-    let later = 0;
-    for (let step = end - 1; step >= this.peakStep; step--) {
-      const dropDb = -toDb(this.shareOfPeak(step, this.loudness.at(step), background));
-      const standing = Math.min(1, (FALL_DB.to - dropDb) / (FALL_DB.to - FALL_DB.from));
-      later = Math.max(later, standing);
-      // A dip is filled in if the vowel comes back in full, and hardly at all for an echo's bump.
-      fall += Math.max(standing, later ** 3);
-    }
-    return fall;
-  }
-
-  /** Both are measured above the background, so that noise does not delay the fall. */
-  private shareOfPeak(step: number, loudness: number, background: number): number {
-    return Math.max(0, loudness - background) / (this.heldPeak(step) - background);
-  }
-
-  private heldPeak(step: number): number {
-    const saggedMs = Math.max(0, (step - this.peakStep) * STEP_MS - SAG.afterMs);
-    return this.loudness.at(this.peakStep) * fromDb((-SAG.dbPerS * saggedMs) / 1000);
   }
 }

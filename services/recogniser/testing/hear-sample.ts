@@ -15,8 +15,7 @@ async function main() {
     backwards: plain.slice().reverse(),
     vowel: mix(noise(3, 0.002), [1, vowel()]),
   };
-  const { recognise } = createNodeRecogniser();
-  const isStart = async (clip) => (await recognise(clip)).score;
+  const { recognise: isStart } = createNodeRecogniser();
   const heard = {};
   for (const [name, samples] of Object.entries(takes)) {
     heard[name] = (await listen(samples, { isStart })).words;

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE } from '@/constants/audio';
+import { highPass, lowPass } from '@/timing/voice/biquad';
 
 const FORMANTS_HZ = [750, 1200, 2500];
 
@@ -44,6 +45,22 @@ export function vowel({ seconds = 0.22, pitchHz = 150, sagDb = 0 } = {}): Float3
     }
     return 0.05 * sum * edges(t, seconds, 0.015, 0.04) * 10 ** ((-sagDb * t) / seconds / 20);
   });
+}
+
+function band(samples: Float32Array, lowHz: number, highHz: number): Float32Array {
+  for (const filter of [highPass(lowHz), lowPass(highHz)]) filter(samples);
+  return samples;
+}
+
+/** An "ah" with no pitch, as a bark of a shout has. */
+export function roughVowel(seconds: number): Float32Array {
+  return band(noise(seconds, 0.8), 400, 650);
+}
+
+/** It swells for half a second, to about the power of `vowel`. */
+export function gust(seed: number): Float32Array {
+  const wind = band(noise(1.1, 0.3, seed), 100, 1200);
+  return wind.map((value, i) => value * Math.sin((Math.PI * i) / wind.length));
 }
 
 export function footstep(amplitude = 0.5): Float32Array {
