@@ -1,5 +1,5 @@
 import type { Recognition } from '@/types/audio';
-import { logistic, sum } from '@/utils/statistics';
+import { logistic, mean, sum } from '@/utils/statistics';
 
 /** Token ids of Moonshine's vocabulary, which is Llama's. */
 const BEGIN = 1;
@@ -18,8 +18,13 @@ export const PROMPT = [BEGIN, ...LETS];
 const UNPROMPTED_WEIGHT = 0.5;
 /** The weighted log odds that just confirm START: against any other word, and against "stop". */
 const THRESHOLD = { any: -5.7, stop: 1 };
+/** Within this of a threshold, a second look may change the verdict. */
+const CLOSE = { any: 3, stop: 2 };
 /** A token this far below the likeliest so far adds nothing, which saves most of the work. */
 const NEGLIGIBLE = 10;
+
+/** By how much the log odds pass each threshold. */
+type Margins = typeof THRESHOLD;
 
 function weigh(logits: Float32Array) {
   const oddsOf = (ids: number[]) => sum(ids.map((id) => Math.exp(logits[id])));
@@ -38,11 +43,19 @@ function weigh(logits: Float32Array) {
 }
 
 /** `logits` has a row for each token of `PROMPT`. */
-export function scoreStart(logits: Float32Array): Recognition {
+export function findMargins(logits: Float32Array): Margins {
   const vocabulary = logits.length / PROMPT.length;
   const unprompted = weigh(logits.subarray(0, vocabulary));
   const prompted = weigh(logits.subarray(-vocabulary));
-  const against = (rival: keyof typeof THRESHOLD) =>
-    logistic(prompted[rival] + UNPROMPTED_WEIGHT * unprompted[rival] - THRESHOLD[rival]);
+  const against = (rival: keyof Margins) =>
+    prompted[rival] + UNPROMPTED_WEIGHT * unprompted[rival] - THRESHOLD[rival];
+  return { any: against('any'), stop: against('stop') };
+}
+
+export const isClose = ({ any, stop }: Margins) =>
+  Math.abs(Math.min(any / CLOSE.any, stop / CLOSE.stop)) < 1;
+
+export function scoreLooks(looks: Margins[]): Recognition {
+  const against = (rival: keyof Margins) => logistic(mean(looks.map((look) => look[rival])));
   return { score: Math.min(against('any'), against('stop')), ceiling: against('stop') };
 }

@@ -3,7 +3,8 @@ import type * as Onnx from 'onnxruntime-common';
 import { SAMPLE_RATE } from '@/constants/audio';
 import type { Recogniser } from '@/types/audio';
 
-import { PROMPT, scoreStart } from './moonshine-verdict';
+import { reduceNoise } from './moonshine-noise';
+import { findMargins, isClose, PROMPT, scoreLooks } from './moonshine-verdict';
 
 export const MODEL_FILES = ['encoder_model.onnx', 'decoder_model_merged.onnx'] as const;
 
@@ -68,21 +69,28 @@ export async function loadMoonshine(runtime: Runtime, locate: ModelSource): Prom
   const [encoderSource, decoderSource] = await Promise.all(MODEL_FILES.map(locate));
   const encoder = await open(encoderSource);
   const decoder = await open(decoderSource);
+
+  async function run(samples: Float32Array) {
+    const padded = new Float32Array(PADDING.before + samples.length + PADDING.after);
+    padded.set(samples, PADDING.before);
+    const encoded = await encoder.run({ input_values: new Tensor(padded, [1, padded.length]) });
+    const { logits } = await decoder.run({
+      ...emptyCache(runtime),
+      input_ids: new Tensor('int64', PROMPT.map(BigInt), [1, PROMPT.length]),
+      encoder_hidden_states: encoded.last_hidden_state,
+      use_cache_branch: new Tensor('bool', [false]),
+    });
+    const frames = encoded.last_hidden_state.data as Float32Array;
+    return { margins: findMargins(logits.data as Float32Array), frames, length: padded.length };
+  }
+
   return {
     async recognise(samples) {
-      const padded = new Float32Array(PADDING.before + samples.length + PADDING.after);
-      padded.set(samples, PADDING.before);
-      const encoded = await encoder.run({ input_values: new Tensor(padded, [1, padded.length]) });
-      const { logits } = await decoder.run({
-        ...emptyCache(runtime),
-        input_ids: new Tensor('int64', PROMPT.map(BigInt), [1, PROMPT.length]),
-        encoder_hidden_states: encoded.last_hidden_state,
-        use_cache_branch: new Tensor('bool', [false]),
-      });
-      return {
-        ...scoreStart(logits.data as Float32Array),
-        features: poolFrames(encoded.last_hidden_state.data as Float32Array, padded.length),
-      };
+      const { margins, frames, length } = await run(samples);
+      const looks = [margins];
+      // Noise misleads the model in other ways once it is turned down, so two looks err less.
+      if (isClose(margins)) looks.push((await run(reduceNoise(samples))).margins);
+      return { ...scoreLooks(looks), features: poolFrames(frames, length) };
     },
   };
 }

@@ -4,10 +4,11 @@ import { cutClip, TRAIL_HOPS } from './clip';
 import { cancelEcho, isEchoOf, NEAR_ECHO_HOPS } from './echo';
 import type { HopClock } from './hop-clock';
 import { fromDb, HOP_MS, hops, toDb } from './hops';
+import { findSentenceWait, isMidSentence } from './sentence';
 import { measureBackground, type Sound } from './sound';
 import { classifySound } from './sound-class';
 import { findVowelEnd } from './vowel-end';
-import { describeVowel, type Vowel } from './vowel-finder';
+import { describeVowel, peakPower, type Vowel } from './vowel-finder';
 
 /** A sound that may have been START. */
 export type Candidate = {
@@ -31,25 +32,8 @@ const MEMORY_HOPS = hops(1200);
 const REVERBERATION = { hops: hops(300), below: fromDb(-4) };
 /** What is left of a vowel that was itself the echo. */
 const CANCELLED = fromDb(-6);
-/** The words of a sentence follow each other this closely, and are about as loud. */
-const SENTENCE = { before: hops(550), after: hops(430), share: fromDb(-12.5) };
-const ATTACK_HOPS = hops(60);
-const NEW_SYLLABLE = fromDb(6);
-/** Quieter talk in the background never comes this close to the word. */
-const SAME_TALKER = fromDb(-5.5);
 /** A short vowel this faint just before a louder one is the onset of its word, as in "estart". */
 const ONSET = { maxMs: 135, hops: hops(200), above: fromDb(10) };
-
-const peakPower = ({ power }: Sound, { rise, fall }: Vowel) => power.max(rise, fall);
-
-function leadsIntoTalk(sound: Sound, vowel: Vowel): boolean {
-  const least = peakPower(sound, vowel) * SENTENCE.share;
-  let pause = Infinity;
-  return sound.loudness.slice(vowel.fall, vowel.fall + SENTENCE.after).some((value) => {
-    pause = Math.min(pause, value);
-    return value > least && value > pause * NEW_SYLLABLE;
-  });
-}
 
 function isOnset({ loudness }: Sound, { fall, peak, bodyMs }: Vowel): boolean {
   return bodyMs <= ONSET.maxMs && loudness.max(fall, fall + ONSET.hops) > peak * ONSET.above;
@@ -78,7 +62,10 @@ export class CandidateJudge {
 
   /** When enough will have been heard to judge a vowel, unless it turns out to go on. */
   findReadyHop(vowel: Vowel): number {
-    const wait = this.followsTalk(vowel) ? SENTENCE.after : TRAIL_HOPS;
+    const wait = Math.max(
+      TRAIL_HOPS,
+      findSentenceWait(this.sound, vowel, this.voicesBefore(vowel)),
+    );
     return findVowelEnd(this.sound, vowel).end + wait;
   }
 
@@ -86,7 +73,7 @@ export class CandidateJudge {
   judge(found: Vowel): Candidate | null {
     const { clock, previous } = this;
     this.previous = found;
-    this.voices = this.voices.filter((voice) => found.rise - voice.rise < MEMORY_HOPS);
+    this.voices = this.voicesBefore(found);
     const soundClass = classifySound(this.sound, found);
     if (soundClass === 'noise' || isOnset(this.sound, found) || this.isEcho(found)) return null;
 
@@ -96,17 +83,19 @@ export class CandidateJudge {
     const { end, isUnsure } = findVowelEnd(sound, direct);
     const vowel = { ...direct, fall: Math.ceil(end) };
     this.previous = vowel;
-    const isMidSentence = this.followsTalk(vowel) && leadsIntoTalk(sound, vowel);
-    const clip = cutClip(sound, vowel, this.voices.at(-1) ?? null);
-    if (soundClass === 'voice') this.voices.push(vowel);
+    const isVoice = soundClass === 'voice';
+    const earlier = this.voices;
+    const clip = cutClip(sound, vowel, earlier.at(-1) ?? null);
+    if (isVoice) this.voices = [...earlier, vowel];
     return {
       startNs: clock.timeNs(vowel.rise),
       endNs: clock.timeNs(end) + VOWEL_TO_WORD_END_NS,
       snrDb: toDb(peakPower(sound, vowel) / measureBackground(this.sound.power)),
       vowelMs: (end - vowel.rise) * HOP_MS,
-      isUnsure,
-      isVoice: soundClass === 'voice',
-      isMidSentence,
+      // What is no clear voice may be a bark that sounded over the word.
+      isUnsure: isUnsure || !isVoice,
+      isVoice,
+      isMidSentence: isMidSentence(this.sound, vowel, earlier),
       clip,
     };
   }
@@ -120,16 +109,7 @@ export class CandidateJudge {
     );
   }
 
-  private followsTalk(vowel: Vowel): boolean {
-    const { sound, voices } = this;
-    const power = peakPower(sound, vowel);
-    const justBefore = sound.loudness.max(vowel.rise - SENTENCE.before, vowel.rise - ATTACK_HOPS);
-    return (
-      justBefore > power * SENTENCE.share &&
-      voices.some(
-        (voice) =>
-          vowel.rise - voice.rise < MEMORY_HOPS && peakPower(sound, voice) > power * SAME_TALKER,
-      )
-    );
+  private voicesBefore({ rise }: Vowel): Vowel[] {
+    return this.voices.filter((voice) => rise - voice.rise < MEMORY_HOPS);
   }
 }

@@ -13,7 +13,8 @@ const CLEAR_SNR_DB = 12;
 /** Talk has another syllable, about as loud, this close. */
 const ALONE = { ns: 0.7 * NS_PER_S, db: 6 };
 /** One voice saying one word is this similar, or less so through passing noise. */
-const ALIKE = { confirmed: 0.8, unconfirmed: 0.87 };
+const ALIKE = { likelyStarts: 0.8, others: 0.87 };
+const LIKELY_SCORE = 0.3;
 /** The walk to the start and back keeps other people's words further from the shouts than this. */
 const TOGETHER_NS = 30 * NS_PER_S;
 /** Below this, a sound is another word however much it resembles the rest. */
@@ -32,11 +33,9 @@ function standsAlone(shout: HeardShout, heard: HeardShout[]): boolean {
 
 function areAlike(a: HeardShout, b: HeardShout): boolean {
   if (Math.abs(a.endNs - b.endNs) > TOGETHER_NS) return false;
-  const areConfirmed = a.confirmed && b.confirmed;
-  if (!a.voiceprint || !b.voiceprint) return areConfirmed;
-  return (
-    similarity(a.voiceprint, b.voiceprint) >= (areConfirmed ? ALIKE.confirmed : ALIKE.unconfirmed)
-  );
+  if (!a.voiceprint || !b.voiceprint) return a.confirmed && b.confirmed;
+  const least = Math.min(a.score, b.score) >= LIKELY_SCORE ? ALIKE.likelyStarts : ALIKE.others;
+  return similarity(a.voiceprint, b.voiceprint) >= least;
 }
 
 const totalScore = (shouts: HeardShout[]) => sum(shouts.map((shout) => shout.score));

@@ -1,5 +1,6 @@
 import { fromDb, HOP_MS, hops } from './hops';
 import type { Ring } from './ring';
+import type { Sound } from './sound';
 
 /** Places are in hops. */
 export type Vowel = {
@@ -27,6 +28,8 @@ export const LOOK_AHEAD_HOPS = BODY_REACH.after;
 /** Anything shorter is a click or a footstep, and anything longer is no word. */
 const MIN_BODY_MS = 85;
 const MAX_HOPS = hops(1300);
+
+export const peakPower = ({ power }: Sound, { rise, fall }: Vowel) => power.max(rise, fall);
 
 /** Levels are measured above the background, so that noise does not delay a fall. */
 function hasFallen(loudness: Ring, hop: number, peak: number, background: number): boolean {
