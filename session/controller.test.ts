@@ -1,3 +1,5 @@
+import { toVoiceprint } from '@/timing/voice/voiceprint';
+
 import { keepsAwake } from './state';
 import { armedTrack, earlierRuns, JOGGER, openTrack, WALKER } from './testing/track';
 
@@ -230,7 +232,10 @@ describe('on Setup', () => {
   test('a shout test learns the voice and costs nothing, even with no free sprint left', async () => {
     const track = await openTrack({ pro: false, runs: earlierRuns([12, 12, 12]) });
     track.session.startShoutTest();
-    for (let shout = 0; shout < 3; shout++) await track.shout(track.world.nowS + 4);
+    for (const vowelMs of [140, 150, 160]) {
+      const voiceprint = toVoiceprint(Float32Array.of(1, 2, 3), { vowelMs, isUnsure: false });
+      await track.shout(track.world.nowS + 4, { voiceprint });
+    }
     track.session.finishShoutTest();
     await track.wait(0);
     expect(track.state().shoutTest.grades).toEqual(['clear', 'clear', 'clear']);

@@ -3,10 +3,10 @@ import type { Sound } from './sound';
 import { peakPower, type Vowel } from './vowel-finder';
 
 /** The words of a sentence follow each other this closely. */
-const GAP_HOPS = { before: hops(550), after: hops(430) };
-/** The vowel's own rise is no word before it. */
-const ATTACK_HOPS = hops(60);
-const NEW_SYLLABLE = fromDb(6);
+const GAP_HOPS = { before: hops(550), after: hops(460) };
+/** The vowel's own rise and tail are no other words. */
+const OWN_HOPS = { before: hops(60), after: hops(80) };
+const SYLLABLE = { rise: fromDb(6), periodicity: 0.5 };
 /**
  * Levels against the word itself. The same talker's other words are about as loud on the whole,
  * whereas talk in the background is not.
@@ -15,16 +15,19 @@ const LEAST_DB = { before: -9, after: -12.5, overall: -7.3 };
 
 /** The mean level of the sound just before a vowel and of the loudest recent voice. */
 function measureBefore(sound: Sound, vowel: Vowel, voices: Vowel[]): number {
-  const nearest = sound.loudness.max(vowel.rise - GAP_HOPS.before, vowel.rise - ATTACK_HOPS);
+  const nearest = sound.loudness.max(vowel.rise - GAP_HOPS.before, vowel.rise - OWN_HOPS.before);
   const loudest = Math.max(0, ...voices.map((voice) => peakPower(sound, voice)));
   return toDb(Math.sqrt(nearest * loudest) / peakPower(sound, vowel));
 }
 
 function measureAfter(sound: Sound, vowel: Vowel): number {
   let [pause, next] = [Infinity, 0];
-  for (const value of sound.loudness.slice(vowel.fall, vowel.fall + GAP_HOPS.after)) {
+  for (let hop = vowel.fall + OWN_HOPS.after; hop < vowel.fall + GAP_HOPS.after; hop++) {
+    const value = sound.loudness.at(hop);
     pause = Math.min(pause, value);
-    if (value > pause * NEW_SYLLABLE) next = Math.max(next, value);
+    const isSyllable =
+      value > pause * SYLLABLE.rise && sound.periodicity.at(hop) > SYLLABLE.periodicity;
+    if (isSyllable) next = Math.max(next, value);
   }
   return toDb(next / peakPower(sound, vowel));
 }

@@ -1,3 +1,5 @@
+import { range } from '@/utils/statistics';
+
 import { fromDb, hops } from './hops';
 import type { Sound } from './sound';
 import { measureTexture } from './texture';
@@ -21,11 +23,18 @@ const PITCHED = { voicing: 0.55, maxCentreHz: 1250 };
 const CHANCE_VOICING = 0.45;
 /** With no pitch to show, a sound must stand out and lie between wind and footsteps. */
 const UNPITCHED = { prominence: fromDb(10), centreHz: [400, 900] };
-/** A barked or hoarse "ar" is the loudest thing for a while, as one footstep of many is not. */
+/** A barked or hoarse "ar" is louder than the noise before it, as one footstep of many is not. */
 const ROUGH = { centreHz: [500, 780], aboveRecent: fromDb(3) };
 const RECENT_HOPS = { from: hops(1500), to: hops(50) };
 
 const isWithin = (value: number, [low, high]: number[]) => value >= low && value <= high;
+
+function measureRecentNoise({ loudness, periodicity }: Sound, rise: number): number {
+  const unpitched = range(rise - RECENT_HOPS.from, rise - RECENT_HOPS.to).filter(
+    (hop) => periodicity.at(hop) < CHANCE_VOICING,
+  );
+  return Math.max(...unpitched.map((hop) => loudness.at(hop)), 0);
+}
 
 export function classifySound(sound: Sound, vowel: Vowel): SoundClass {
   const { rise, peak, background } = vowel;
@@ -37,7 +46,7 @@ export function classifySound(sound: Sound, vowel: Vowel): SoundClass {
   }
   if (steadiness > voicing * FAINT_TONE_RATIO) return 'doubtful';
   if (voicing >= PITCHED.voicing) return centreHz <= PITCHED.maxCentreHz ? 'voice' : 'doubtful';
-  const recent = sound.loudness.max(rise - RECENT_HOPS.from, rise - RECENT_HOPS.to);
+  const recent = measureRecentNoise(sound, rise);
   const isRoughVoice = isWithin(centreHz, ROUGH.centreHz) && peak >= recent * ROUGH.aboveRecent;
   return isRoughVoice ? 'voice' : 'doubtful';
 }
