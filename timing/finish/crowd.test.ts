@@ -40,9 +40,12 @@ it('does not give a clean time for two who cross as one', () => {
   expect(crossings.map(({ estimated }) => estimated)).toEqual([true]);
 });
 
-it('times a runner behind someone who stands on the line', () => {
-  const bystander = { shape: 'block', torsoNs, speed: 0, height: 0.3, top: 0.37, ahead: 0.15 };
-  expectPeople(film(createScene({ movers: [runner, bystander] }), 60, 1.7, 0.5), [runner]);
+it.each(['left', 'right'])('times a runner who goes %s behind someone on the line', (direction) => {
+  const hidden = { ...runner, height: 0.45, top: 0.3, direction };
+  const bystander = { shape: 'block', torsoNs, speed: 0, ahead: 0.15, height: 0.26 };
+  // Three blocks make a pillar taller than the runner.
+  const pillar = [0.25, 0.42, 0.59].map((top) => ({ ...bystander, top }));
+  expectPeople(film(createScene({ movers: [hidden, ...pillar] }), 60, 1.7, 0.5), [hidden]);
 });
 
 it('estimates a crossing that falls in a gap between frames', () => {

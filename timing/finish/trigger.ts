@@ -31,7 +31,8 @@ export type Trigger = {
   /** The last frame in which the line was below the threshold. */
   quietNs: number;
   /** The last frame in which each side was above its own. */
-  sidesNs: number[];
+  leftNs: number;
+  rightNs: number;
   /** The least cover since the last peak. */
   trough: number;
   /** Oldest first, each waiting for a window. */
@@ -46,7 +47,8 @@ export function createTrigger(timestampNs: number): Trigger {
     lastNs: timestampNs,
     intervalNs: 0,
     quietNs: timestampNs,
-    sidesNs: [-Infinity, -Infinity],
+    leftNs: -Infinity,
+    rightNs: -Infinity,
     trough: 0,
     peaks: [],
     claimedNs: timestampNs,
@@ -73,16 +75,16 @@ function noteUnseen({ peaks, claimedNs }: Trigger, timestampNs: number) {
   peaks.sort((a, b) => a.timestampNs - b.timestampNs);
 }
 
-function noteSide(trigger: Trigger, side: number, timestampNs: number) {
+/** A body reaches one side after the other, whereas a flash reaches both in one frame. */
+function noteSides(trigger: Trigger, timestampNs: number, isLeft: boolean, isRight: boolean) {
   'worklet';
-  const { sidesNs, lastNs } = trigger;
-  const otherNs = sidesNs[1 - side];
-  // A flash reaches both sides at once, and a body one after the other.
-  const isAfterOther = otherNs < timestampNs && timestampNs - otherNs <= SIDES.withinNs;
-  if (sidesNs[side] < lastNs && isAfterOther) {
-    noteUnseen(trigger, (otherNs + timestampNs) / 2);
-  }
-  sidesNs[side] = timestampNs;
+  const { leftNs, rightNs, lastNs } = trigger;
+  const isNewlyLeft = isLeft && leftNs < lastNs;
+  const isNewlyRight = isRight && rightNs < lastNs;
+  const otherNs = Math.max(isNewlyLeft ? rightNs : -Infinity, isNewlyRight ? leftNs : -Infinity);
+  if (timestampNs - otherNs <= SIDES.withinNs) noteUnseen(trigger, (otherNs + timestampNs) / 2);
+  if (isLeft) trigger.leftNs = timestampNs;
+  if (isRight) trigger.rightNs = timestampNs;
 }
 
 /** Takes one frame's reading. True once the tail of the oldest peak has passed. */
@@ -101,8 +103,8 @@ export function advanceTrigger(
   if (line.fraction < threshold) trigger.quietNs = timestampNs;
   else if (timestampNs - trigger.quietNs >= CONFIRM_NS)
     noteChange(trigger, timestampNs, line.cover);
-  if (left.fraction >= SIDES.thresholdShare * threshold) noteSide(trigger, 0, timestampNs);
-  if (right.fraction >= SIDES.thresholdShare * threshold) noteSide(trigger, 1, timestampNs);
+  const sideThreshold = SIDES.thresholdShare * threshold;
+  noteSides(trigger, timestampNs, left.fraction >= sideThreshold, right.fraction >= sideThreshold);
   trigger.trough = Math.min(trigger.trough, line.cover);
   trigger.lastNs = timestampNs;
   trigger.intervalNs = intervalNs;
