@@ -66,6 +66,14 @@ describe('hands-free', () => {
     expect(track.state().state).toBe('running');
   });
 
+  test('a run ends once, also if a sheet was opened during it', async () => {
+    const track = await armedTrack();
+    await track.shout();
+    track.session.holdScreen();
+    await track.wait(130);
+    expect([track.state().state, track.reps().length]).toEqual(['result', 1]);
+  });
+
   test('setting the wall clock changes no time, and dates count from Ready', async () => {
     const track = await armedTrack();
     const startS = await track.sprint(12.4);

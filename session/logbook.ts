@@ -75,11 +75,13 @@ export function createLogbook(
     set({ sprintsUsed });
   }
 
+  async function writeIfAhead(id: string) {
+    const rep = find(id);
+    if (rep && id in get().unwritten && isKept(rep)) await write(rep);
+  }
+
   const flush = (id: string) =>
-    inTurn(async () => {
-      const rep = find(id);
-      if (rep && id in get().unwritten && isKept(rep)) await write(rep);
-    }).catch((error: Error) => {
+    inTurn(() => writeIfAhead(id)).catch((error: Error) => {
       if (id in get().unwritten) set({ unwritten: { ...get().unwritten, [id]: error.message } });
       throw error;
     });
@@ -126,6 +128,8 @@ export function createLogbook(
     saveNote: (id: string, typed: string) =>
       inTurn(async () => {
         const note = cleanNote(typed);
+        // A note is added to the stored rep, which a failed write may have left missing.
+        await writeIfAhead(id);
         await storage.saveNote(id, note);
         edit(id, (rep) => ({ ...rep, note }));
       }),

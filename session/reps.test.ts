@@ -98,6 +98,17 @@ describe('saving', () => {
     expect(track.summary()).toEqual(['12.40 saved']);
     expect(track.world.unreleased.size).toBe(0);
   });
+
+  test('a note on a rep whose write failed is not lost', async () => {
+    const track = await armedTrack();
+    track.world.diskFull = true;
+    await track.sprint(12.4);
+    track.world.diskFull = false;
+    await track.logbook.saveNote(track.shown().id, 'Headwind');
+    await track.wait(11);
+    await track.restart();
+    expect(track.reps()).toMatchObject([{ note: 'Headwind' }]);
+  });
 });
 
 describe('Stop and the timeout', () => {

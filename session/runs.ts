@@ -1,5 +1,5 @@
 import { NS_PER_MS, NS_PER_S } from '@/constants/time';
-import { assignCrossing, spentUntilNs, type OpenRep } from '@/timing/session/assign';
+import { assignCrossing, spentUntilNs } from '@/timing/session/assign';
 import { isMisfit, RUNNING_MPS } from '@/timing/session/fit';
 import {
   addBurst,
@@ -9,10 +9,11 @@ import {
   type Heard,
 } from '@/timing/session/heard';
 import { createRep, finishNsOf, inOrder, showing } from '@/timing/session/rep';
+import type { OpenRep } from '@/timing/session/revise';
 import { createStart, isConfirmed, RUN_TIMEOUT_NS, startNsOf } from '@/timing/session/start';
 import type { Shout } from '@/types/audio';
 import type { Crossing } from '@/types/camera';
-import type { Rep, Start } from '@/types/rep';
+import type { Doubt, Evidence, Finish, Rep, Start } from '@/types/rep';
 
 import type { Announcer } from './announcer';
 import type { Core } from './core';
@@ -31,6 +32,24 @@ type Parts = {
   onActivity(): void;
 };
 
+const rounded = (value: number) => Number(value.toPrecision(3));
+
+const toFinish = (crossing: Crossing, key: number): Finish => ({
+  key,
+  atNs: Math.round(crossing.timestampNs),
+  speedMps: rounded(crossing.speedMps),
+  direction: crossing.direction,
+  size: rounded(crossing.size),
+  estimated: crossing.estimated,
+  hasPhoto: false,
+  filmMs: null,
+});
+
+function isNews(rep: Rep, old?: Rep) {
+  const newDoubt = rep.status === 'to-check' && old?.status !== 'to-check';
+  return newDoubt || old?.timeMs !== rep.timeMs || old.finishMethod !== rep.finishMethod;
+}
+
 /** Turns what is heard and seen into reps, and moves the screen between Running and Result. */
 export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
   const { ports, get, set, now } = core;
@@ -46,12 +65,19 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
   const openReps = () =>
     openIds.map(ports.logbook.find).filter((rep): rep is OpenRep => !!rep?.evidence);
 
-  function begin(start: Start) {
-    heard = addConfirmed(heard, start);
-    latestStart = start;
+  function begin(sound: Omit<Start, 'blackoutEndNs'>, runningShownNs: number) {
+    const setup = core.nextSetup();
+    latestStart = createStart(sound, setup, runningShownNs);
+    heard = addConfirmed(heard, latestStart);
     reps.savePending();
-    const startMonotonicNs = startNsOf(start, core.nextSetup());
-    set({ state: 'running', startMonotonicNs, countdown: null, shownId: null });
+    set({
+      state: 'running',
+      // A word that ended just before Next Sprint or Discard is still this run's start.
+      armedAt: Math.min(get().armedAt ?? Infinity, sound.atNs),
+      startMonotonicNs: startNsOf(sound, setup),
+      countdown: null,
+      shownId: null,
+    });
     onActivity();
   }
 
@@ -61,7 +87,8 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
     if (finishNs < (get().startMonotonicNs ?? -Infinity) || get().countdown) return;
     set({ endMonotonicNs: Math.max(finishNs, get().endMonotonicNs ?? -Infinity) });
     onActivity();
-    if (screenHolds > 0) return;
+    // A clock that is left running would time out again on every tick.
+    if (screenHolds > 0 && get().state !== 'running') return;
     set({ state: 'result', shownId: rep.id, startMonotonicNs: null });
     ports.vibrate('result');
   }
@@ -72,13 +99,7 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
   }
 
   function assign(crossing: Crossing) {
-    const { timestampNs, direction, estimated } = crossing;
-    const rounded = (value: number) => Number(value.toPrecision(3));
-    const finish = {
-      ...{ key: ++crossingsSeen, atNs: Math.round(timestampNs), direction, estimated },
-      ...{ speedMps: rounded(crossing.speedMps), size: rounded(crossing.size) },
-      ...{ hasPhoto: false, filmMs: null },
-    };
+    const finish = toFinish(crossing, ++crossingsSeen);
     const rep = assignCrossing(finish, possibleStarts(heard), openReps(), {
       setup: core.nextSetup(),
       epochMs,
@@ -102,71 +123,58 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
     crossings.forEach(assign);
     for (const rep of openReps()) {
       const old = before.find(({ id }) => id === rep.id);
-      const newDoubt = rep.status === 'to-check' && old?.status !== 'to-check';
-      if (old?.timeMs === rep.timeMs && old.finishMethod === rep.finishMethod && !newDoubt)
-        continue;
+      if (!isNews(rep, old)) continue;
       show(rep);
       if (!isMisfit(rep.doubts)) announcer.finish(rep);
     }
   }
 
   function hear(shout: Shout, confirmed: boolean) {
-    const { state, countdown, limit, armedAt } = get();
+    const { state, countdown, limit } = get();
     const afterGoTone = state === 'running' && latestStart?.kind === 'tone';
     if (countdown || afterGoTone || announcer.isOwnSpeech(shout)) return;
     if (limit && state !== 'running') return confirmed ? announcer.refuse(limit) : undefined;
 
-    const setup = core.nextSetup();
+    const atNs = Math.round(shout.endNs);
     // While someone is at the phone a START is probably another group's, so it only counts by a tap.
     if (confirmed && screenHolds === 0) {
-      const sound = {
-        kind: 'word',
-        atNs: Math.round(shout.endNs),
-        unclear: shout.unclear,
-      } as const;
-      // A word that ended just before Next Sprint or Discard is still this run's start.
-      set({ armedAt: Math.min(armedAt ?? Infinity, sound.atNs) });
-      begin(createStart(sound, setup, now()));
+      begin({ kind: 'word', atNs, unclear: shout.unclear }, now());
       if (core.settings().beep) void announcer.sound('beep');
     } else {
-      heard = addBurst(heard, { ...shout, endNs: Math.round(shout.endNs) }, setup);
+      heard = addBurst(heard, { ...shout, endNs: atNs }, core.nextSetup());
     }
     see(unclaimed.splice(0));
   }
 
   function go(soundedNs: number) {
     heard = [];
-    const sound = { kind: 'tone', atNs: Math.round(soundedNs), unclear: false } as const;
-    set({ armedAt: Math.min(get().armedAt ?? Infinity, sound.atNs) });
-    begin(createStart(sound, core.nextSetup(), soundedNs));
+    begin({ kind: 'tone', atNs: Math.round(soundedNs), unclear: false }, soundedNs);
   }
 
   /** By Stop or the timeout. A crossing from before it that is reported later still counts. */
-  function end(stoppedNs: number, cause: 'stop' | 'timeout') {
+  function end(stoppedNs: number, doubts: Doubt[]) {
     const start = latestStart;
     if (!start) return;
     const fromNs = spentUntilNs(openReps());
     const earlier = possibleStarts(heard).filter(
       (one) => isConfirmed(one) && one.atNs > fromNs && one.atNs < start.atNs,
     );
-    const starts = [...earlier, start];
-    const evidence = {
-      ...{ epochMs, starts, stoppedNs, crossings: [], pinned: false },
+    const evidence: Evidence = {
       ...showing({ start, crossing: null }),
+      epochMs,
+      starts: [...earlier, start],
+      crossings: [],
+      stoppedNs,
+      pinned: false,
     };
-    const rep = createRep(
-      ports.newId(),
-      core.nextSetup(),
-      evidence,
-      cause === 'stop' ? [] : [cause],
-    );
+    const rep = createRep(ports.newId(), core.nextSetup(), evidence, doubts);
     keep(rep);
     show(rep);
   }
 
   function tick() {
     const timeoutNs = (get().startMonotonicNs ?? Infinity) + RUN_TIMEOUT_NS;
-    if (now() >= timeoutNs) end(timeoutNs, 'timeout');
+    if (now() >= timeoutNs) end(timeoutNs, ['timeout']);
     if (heard.length > 0)
       heard = forgetOld(heard, now(), spentUntilNs(openReps()), core.nextSetup());
     unclaimed = unclaimed.filter(({ timestampNs }) => now() < timestampNs + AWAIT_START_NS);
@@ -186,7 +194,7 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
     go,
     tick,
     doubtFinishesAfter,
-    stop: () => end(now(), 'stop'),
+    stop: () => end(now(), []),
     settled: pictures.settled,
     possibleStarts: () => possibleStarts(heard),
     /** Whether any sound could still become a rep. Otherwise the line need not be watched. */

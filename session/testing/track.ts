@@ -135,6 +135,9 @@ export async function openTrack({ pro = true, runs = [], ...chosen } = {}) {
     get session() {
       return app.session;
     },
+    get logbook() {
+      return app.logbook;
+    },
     state: () => app.session.store.getState(),
     log: () => app.logbook.store.getState(),
     /** Oldest first. */

@@ -1,29 +1,17 @@
 import { NS_PER_S } from '@/constants/time';
-import type { Doubt, Evidence, Finish, Rep, RepSetup, Start } from '@/types/rep';
+import type { Finish, Rep, RepSetup, Start } from '@/types/rep';
 
 import type { Expectation } from './expectation';
 import { isMisfit, slowestMs } from './fit';
-import { isMuchSlower, judge, type Verdict } from './judge';
-import {
-  createRep,
-  finishNsOf,
-  inOrder,
-  showing,
-  shownPairing,
-  wasSaved,
-  withEvidence,
-} from './rep';
+import { judge } from './judge';
+import type { Reading } from './readings';
+import { createRep, finishNsOf, showing, shownPairing, wasSaved } from './rep';
+import { doubtsOf, revise, trim, type OpenRep } from './revise';
 import { isConfirmed } from './start';
 
-/** With their pictures, these keep a rep under 600 KB. */
-export const MAX_CROSSINGS = 4;
-export const MAX_FILMS = 2;
-const MAX_STARTS = { confirmed: 4, bursts: 3 };
 /** Two windows of frames can overlap, and then both report the same person. */
-const SAME_PERSON = { withinNs: 0.1 * NS_PER_S, size: 0.1, speed: 0.15 };
-
-/** A rep that may still take evidence. */
-export type OpenRep = Rep & { evidence: Evidence };
+const SAME_MOMENT_NS = 0.1 * NS_PER_S;
+const ALIKE = { size: 0.1, speed: 0.2 };
 
 export type Circumstances = {
   /** For a new rep. */
@@ -38,135 +26,84 @@ export type Circumstances = {
   hasRoom: boolean;
 };
 
-/** Until a crossing fits or the user acts, a rep is a stand-in whose starts are still running. */
-const holdsItsStarts = (rep: OpenRep) =>
-  rep.evidence.pinned || wasSaved(rep) || !isMisfit(rep.doubts);
+/** Until a crossing fits or the user acts, a rep only stands in, and its starts are still running. */
+const isStandIn = (rep: OpenRep) => isMisfit(rep.doubts) && !rep.evidence.pinned && !wasSaved(rep);
+
+const finished = (open: OpenRep[]) => open.filter((rep) => !isStandIn(rep));
+
+const lastFinishNs = (reps: OpenRep[]) =>
+  Math.max(...reps.map(({ evidence }) => finishNsOf(evidence)));
 
 /** No new rep can start before this, so no time ever spans two sprints. */
-export const spentUntilNs = (open: OpenRep[]) =>
-  Math.max(...open.filter(holdsItsStarts).map(({ evidence }) => finishNsOf(evidence)));
+export const spentUntilNs = (open: OpenRep[]) => lastFinishNs(finished(open));
 
-const isSamePerson = (a: Finish, b: Finish) =>
+const looksAlike = (a: Finish, b: Finish) =>
   a.direction === b.direction &&
-  Math.abs(a.atNs - b.atNs) < SAME_PERSON.withinNs &&
-  Math.abs(a.size / b.size - 1) < SAME_PERSON.size &&
-  Math.abs(a.speedMps / b.speedMps - 1) < SAME_PERSON.speed;
+  Math.abs(a.size / b.size - 1) < ALIKE.size &&
+  Math.abs(a.speedMps / b.speedMps - 1) < ALIKE.speed;
 
-function doubtsOf({ best, rivals }: Verdict, movedNs: number | null): Doubt[] {
-  const doubts = [...best.doubts];
-  if (rivals.some(({ start }) => start !== best.start)) doubts.push('several-starts');
-  if (rivals.some(({ crossing }) => crossing !== best.crossing)) doubts.push('several-crossings');
-  if (movedNs !== null && movedNs <= best.crossing.atNs) doubts.push('camera-moved');
-  return doubts;
+const isRepeatOf = (a: Finish, b: Finish) =>
+  looksAlike(a, b) && Math.abs(a.atNs - b.atNs) < SAME_MOMENT_NS;
+
+/** With too long a distance set, two short sprints and the rest between them fit it all too well. */
+function ranAgain({ doubts, evidence }: OpenRep, crossing: Finish, heard: Start[]) {
+  const first = shownPairing(evidence).crossing;
+  if (!first || !doubts.includes('other-distance') || !looksAlike(first, crossing)) return false;
+  return heard.some((start) => isConfirmed(start) && start.atNs > first.atNs);
 }
 
-/** Keeps what is shown and the likeliest of the rest, without the passers-by. */
-function trim(evidence: Evidence, { readings }: Verdict): Evidence {
-  const shown = shownPairing(evidence);
-  const worthKeeping = readings.filter(
-    ({ crossing, fits }) => fits || !shown.crossing || !isMuchSlower(crossing, shown.crossing),
-  );
-  const ranked = [shown, ...worthKeeping];
-  const crossings = [...new Set(ranked.flatMap(({ crossing }) => crossing ?? []))];
-  // A START that fits no time now may fit once the distance is corrected.
-  const starts = [
-    ...new Set([...ranked.map(({ start }) => start), ...evidence.starts.filter(isConfirmed)]),
-  ];
-  return {
-    ...evidence,
-    starts: [
-      ...starts.filter(isConfirmed).slice(0, MAX_STARTS.confirmed),
-      ...starts.filter((start) => !isConfirmed(start)).slice(0, MAX_STARTS.bursts),
-    ].sort((a, b) => a.atNs - b.atNs),
-    crossings: crossings
-      .slice(0, MAX_CROSSINGS)
-      .map((crossing, rank) => (rank < MAX_FILMS ? crossing : { ...crossing, filmMs: null })),
-  };
-}
-
-/** Null if the crossing changes nothing. */
-function revise(rep: OpenRep, starts: Start[], crossing: Finish, given: Circumstances): Rep | null {
-  const known = rep.evidence.starts;
-  const unknown = starts.filter(({ atNs }) => known.every((start) => start.atNs !== atNs));
-  const grown = {
-    ...rep.evidence,
-    starts: [...known, ...unknown].sort((a, b) => a.atNs - b.atNs),
-    crossings: [...rep.evidence.crossings, crossing],
-  };
-  const verdict = judge(grown, rep, given.expect(rep));
-  if (!verdict) return null;
-  const keepsTime = grown.pinned || verdict.best.crossing.key === grown.crossingKey;
-  const shown = grown.pinned ? grown : { ...grown, ...showing(verdict.best) };
-  const revised = withEvidence(rep, trim(shown, verdict));
-  if (keepsTime && !revised.evidence?.crossings.some(({ key }) => key === crossing.key))
-    return null;
-
-  if (!grown.pinned && !wasSaved(rep)) {
-    const doubts = inOrder(doubtsOf(verdict, given.movedNs));
-    return { ...revised, doubts, status: doubts.length > 0 ? 'to-check' : 'pending' };
-  }
-  const contenders = [verdict.best, ...verdict.rivals];
-  if (keepsTime && !contenders.some((one) => one.crossing === crossing && one.fits)) return revised;
-  return { ...revised, status: 'to-check', doubts: inOrder([...rep.doubts, 'several-crossings']) };
-}
-
-/** The earlier rep that a crossing suits best, if it came in time for any. */
-function findHolder(crossing: Finish, open: OpenRep[], given: Circumstances) {
-  const claims = open.filter(holdsItsStarts).flatMap((rep) => {
+/** The finished rep that a crossing suits best, if it came in time for any. */
+function findClaim(crossing: Finish, open: OpenRep[], given: Circumstances) {
+  const claims = finished(open).flatMap((rep) => {
     const best = judge({ ...rep.evidence, crossings: [crossing] }, rep, given.expect(rep))?.best;
     const inTime =
       best && (rep.evidence.stoppedNs !== null || best.timeMs <= slowestMs(rep.distance));
     return inTime ? { rep, cost: best.cost } : [];
   });
-  return claims.reduce<(typeof claims)[number] | null>(
-    (best, claim) => (best && best.cost < claim.cost ? best : claim),
-    null,
-  );
+  return claims.findLast(({ cost }) => claims.every((other) => cost <= other.cost));
+}
+
+/** Whether a run from a start that no rep has spent beats an earlier rep's claim to its crossing. */
+function isNewRun({ start, fits, cost }: Reading, claimCost: number, armedNs: number) {
+  if (fits && isConfirmed(start)) return true;
+  return (fits || start.atNs >= armedNs) && cost <= claimCost;
+}
+
+/** A run that fits also takes over from a stand-in whose START came during it. */
+function findStandIn({ start, fits }: Reading, open: OpenRep[]) {
+  return open
+    .filter(isStandIn)
+    .find(({ evidence }) =>
+      fits ? evidence.startAtNs >= start.atNs : evidence.startAtNs === start.atNs,
+    );
 }
 
 /** Gives a crossing to the one rep that it belongs to, old or new, and returns that rep. */
 export function assignCrossing(
   crossing: Finish,
-  starts: Start[],
+  heard: Start[],
   open: OpenRep[],
   given: Circumstances,
 ): Rep | null {
+  const { setup, epochMs, movedNs } = given;
   const seen = open.flatMap(({ evidence }) => evidence.crossings);
-  if (seen.some((other) => isSamePerson(crossing, other))) return null;
+  if (seen.some((other) => isRepeatOf(crossing, other))) return null;
+  const addTo = (rep: OpenRep, starts: Start[]) =>
+    revise(rep, { starts, crossing, movedNs }, given.expect(rep));
 
-  const fromNs = spentUntilNs(open);
-  const free = starts.filter(({ atNs }) => atNs > fromNs && atNs < crossing.atNs);
-  const sightings = { starts: free, crossings: [crossing], stoppedNs: null };
-  const fresh = judge(sightings, given.setup, given.expect(given.setup));
-  const holder = findHolder(crossing, open, given);
-
-  if (fresh && (fresh.best.fits || fresh.best.start.atNs >= given.armedNs)) {
-    const { start, fits, cost } = fresh.best;
-    if ((fits && isConfirmed(start)) || cost <= (holder?.cost ?? Infinity)) {
-      const standIn = open.find(
-        (rep) =>
-          !holdsItsStarts(rep) &&
-          free.some(
-            ({ atNs }) =>
-              atNs === rep.evidence.startAtNs &&
-              (atNs === start.atNs || (fits && atNs > start.atNs)),
-          ),
-      );
-      if (standIn) return revise(standIn, free, crossing, given);
-      if (!isConfirmed(start) && !given.hasRoom) return null;
-      const evidence = {
-        ...sightings,
-        ...showing(fresh.best),
-        epochMs: given.epochMs,
-        pinned: false,
-      };
-      return createRep(
-        given.newId(),
-        given.setup,
-        trim(evidence, fresh),
-        doubtsOf(fresh, given.movedNs),
-      );
-    }
+  const ended = open.filter((rep) => !isStandIn(rep) || ranAgain(rep, crossing, heard));
+  const fromNs = lastFinishNs(ended);
+  const starts = heard.filter(({ atNs }) => atNs > fromNs && atNs < crossing.atNs);
+  const sightings = { starts, crossings: [crossing], stoppedNs: null };
+  const fresh = judge(sightings, setup, given.expect(setup));
+  const claim = findClaim(crossing, open, given);
+  if (!fresh || !isNewRun(fresh.best, claim?.cost ?? Infinity, given.armedNs)) {
+    return claim ? addTo(claim.rep, []) : null;
   }
-  return holder && revise(holder.rep, [], crossing, given);
+
+  const standIn = findStandIn(fresh.best, open);
+  if (standIn) return addTo(standIn, starts);
+  if (!isConfirmed(fresh.best.start) && !given.hasRoom) return null;
+  const evidence = { ...sightings, ...showing(fresh.best), epochMs, pinned: false };
+  return createRep(given.newId(), setup, trim(evidence, fresh), doubtsOf(fresh, movedNs));
 }

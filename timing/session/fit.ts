@@ -18,6 +18,8 @@ const USUAL_SPEED: Record<Distance, number> = {
 };
 /** Faster than any walker. */
 export const RUNNING_MPS = 2.2;
+/** Faster than any jogger. */
+const SPRINTING_MPS = 4;
 
 // Costs are negative log-likelihoods, so they add up, and a gap of 3 is odds of 20 to 1.
 export const DECISIVE_COST = 3;
@@ -42,6 +44,8 @@ export const isTooFast = (timeMs: number, distance: Distance) =>
   timeMs < Math.round(WORLD_RECORD_MS[distance] * TIME_RANGE.fastest);
 
 export const slowestMs = (distance: Distance) => WORLD_RECORD_MS[distance] * TIME_RANGE.slowest;
+
+export const isJog = ({ speedMps }: Finish) => speedMps < SPRINTING_MPS;
 
 function costOf(value: number, usual: number | null, { spread = SPEED_SPREAD, most = Infinity }) {
   return usual === null ? 0 : Math.min(most, (Math.log(value / usual) / spread) ** 2 / 2);
@@ -69,6 +73,13 @@ export function likeliestDistance(timeMs: number, crossing: Finish, set: Distanc
   return best.cost < Infinity ? best : null;
 }
 
+/** A jogger who passes late enough fits any START, so a jog has to be this athlete's pace too. */
+function isPassingJog(timeMs: number, crossing: Finish, set: Distance, { medianMs }: Expectation) {
+  if (medianMs !== null) return isJog(crossing) && timeMs > medianMs * UNUSUALLY_SLOW;
+  const slowestRunMps = (USUAL_SPEED[set] * set * 1000) / slowestMs(set);
+  return crossing.speedMps < slowestRunMps;
+}
+
 function surprises(timeMs: number, { runs, bestMs, medianMs }: Expectation): Doubt[] {
   if (runs < RUNS_TO_KNOW_AN_ATHLETE || bestMs === null || medianMs === null) return [];
   if (timeMs < bestMs * BIG_PB) return ['big-pb'];
@@ -85,6 +96,7 @@ export function weigh(timeMs: number, crossing: Finish, set: Distance, expected:
   if (isTooFast(timeMs, set)) doubts.push('too-fast');
   else if (!likeliest) doubts.push('wrong-speed');
   if (likeliest && likeliest.distance !== set) doubts.push('other-distance');
+  else if (likeliest && isPassingJog(timeMs, crossing, set, expected)) doubts.push('wrong-speed');
   if (speedCost(timeMs, crossing, set) === Infinity) cost += OUT_OF_RANGE_COST;
   if (likeliest && lane && lane.direction !== crossing.direction) {
     doubts.push('wrong-direction');

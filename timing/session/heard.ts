@@ -13,6 +13,8 @@ const PHRASE_GAP_NS = 2 * NS_PER_S;
 const LONGEST_CALL = 3;
 /** A sound that scores this much was nearly confirmed. */
 const LIKELY_SCORE = 0.3;
+/** Talk scores less than this, so such a sound is kept even in the middle of it. */
+const POSSIBLE_SCORE = 0.1;
 
 /** A recent sound, with where it stood in its phrase. */
 export type Heard = { start: Start; position: number; followed: boolean };
@@ -47,9 +49,10 @@ export function possibleStarts(heard: Heard[]): Start[] {
   const starts = heard.flatMap(({ start, position, followed }) => {
     if (!start.shout) return start;
     const endsCall = !followed && position <= LONGEST_CALL;
-    const likely = start.shout.score >= LIKELY_SCORE;
-    const standsAlone = endsCall && (position === 1 || likely);
-    return endsCall || likely ? { ...start, shout: { ...start.shout, standsAlone } } : [];
+    const { score } = start.shout;
+    if (!endsCall && score < POSSIBLE_SCORE) return [];
+    const standsAlone = endsCall && (position === 1 || score >= LIKELY_SCORE);
+    return { ...start, shout: { ...start.shout, standsAlone } };
   });
   return starts.sort((a, b) => a.atNs - b.atNs);
 }
