@@ -74,6 +74,12 @@ describe('hands-free', () => {
     expect([track.state().state, track.reps().length]).toEqual(['result', 1]);
   });
 
+  test('a START from before the finish, confirmed after it, starts nothing', async () => {
+    const track = await armedTrack();
+    await track.shout((await track.sprint(12.4)) + 11.5);
+    expect([track.state().state, track.world.tones]).toEqual(['result', ['beep', 'finish']]);
+  });
+
   test('setting the wall clock changes no time, and dates count from Ready', async () => {
     const track = await armedTrack();
     const startS = await track.sprint(12.4);

@@ -149,7 +149,8 @@ export function createLogbook(
 
     clear: () =>
       inTurn(async () => {
-        set({ unwritten: {} });
+        // Emptied first, so that no rep can be changed, and so written again, meanwhile.
+        set({ ...listed([]), unwritten: {} });
         // After a failure part of the way, the list must still show what is left.
         await storage.clearAll().finally(read);
       }),

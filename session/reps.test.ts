@@ -99,6 +99,16 @@ describe('saving', () => {
     expect(track.world.unreleased.size).toBe(0);
   });
 
+  test('a rep that saves itself during Delete all data does not come back', async () => {
+    const track = await armedTrack();
+    await track.sprint(12.4);
+    const cleared = track.logbook.clear();
+    track.session.end();
+    await cleared;
+    await track.restart();
+    expect(track.reps()).toEqual([]);
+  });
+
   test('a note on a rep whose write failed is not lost', async () => {
     const track = await armedTrack();
     track.world.diskFull = true;

@@ -132,7 +132,9 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
   function hear(shout: Shout, confirmed: boolean) {
     const { state, countdown, limit } = get();
     const afterGoTone = state === 'running' && latestStart?.kind === 'tone';
-    if (countdown || afterGoTone || announcer.isOwnSpeech(shout)) return;
+    // A word from before the last finish can start no rep, however late it is confirmed.
+    const spent = shout.endNs <= spentUntilNs(openReps());
+    if (countdown || afterGoTone || spent || announcer.isOwnSpeech(shout)) return;
     if (limit && state !== 'running') return confirmed ? announcer.refuse(limit) : undefined;
 
     const atNs = Math.round(shout.endNs);
