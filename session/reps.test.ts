@@ -105,6 +105,7 @@ describe('saving', () => {
     const cleared = track.logbook.clear();
     track.session.end();
     await cleared;
+    await track.wait(0);
     await track.restart();
     expect(track.reps()).toEqual([]);
   });
