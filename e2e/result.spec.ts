@@ -42,6 +42,15 @@ test('a double tap on Save stays on Result, and the last free sprint leads to th
   await expect(shown(page, 'No free sprints left')).toBeVisible();
   await button(page, 'Next Sprint').click();
   await expect(button(page, 'Restore Purchases')).toBeVisible();
+  // Back closes the Paywall, and must not reach the session beneath it.
+  await page.keyboard.press('Escape');
+  await expect(resultTime(page)).toBeVisible();
+
+  await page.setViewportSize({ width: 375, height: 667 });
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  for (const part of [resultTime(page), shown(page, 'New PB!'), button(page, 'Discard')]) {
+    await expect(part).toBeInViewport({ ratio: 0.95 });
+  }
   await relaunch(page);
   await expectHistory(page, [/^7\.00/]);
 });
@@ -128,6 +137,10 @@ test('a failed save says why on Result, and can be tried again', async ({ page, 
   await button(page, /^Save/).click();
   await expect(shown(page, /^Not saved\. The storage is full/)).toBeVisible();
   await expect(shown(page, 'Saved')).toBeHidden();
+  const notice = await shown(page, /^Not saved yet/).boundingBox();
+  await expect
+    .poll(async () => (await resultTime(page).boundingBox()).y, 'the notice leaves the time clear')
+    .toBeGreaterThan(notice.y + notice.height);
   await page.evaluate(() => window.freeSpace());
   await button(page, 'Try saving again').click();
   await expect(shown(page, 'Saved')).toBeVisible();

@@ -6,7 +6,12 @@ export type Notice = {
   kind: 'success' | 'error' | 'lasting';
 };
 
-export const useNoticeStore = create<{ notice: Notice | null }>(() => ({ notice: null }));
+export const useNoticeStore = create<{ notice: Notice | null; height: number }>(() => ({
+  notice: null,
+  height: 0,
+}));
+
+export const setNoticeHeight = (height: number) => useNoticeStore.setState({ height });
 
 export function notify(message: string, kind: Notice['kind'] = 'success') {
   useNoticeStore.setState({ notice: { message, kind } });

@@ -6,7 +6,6 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { Typography } from '@/components/ui/typography';
-import { useBackPress } from '@/hooks/use-back-press';
 import { formatSeconds } from '@/utils/format-time';
 
 import { formatFrameTime, nearestFrame, type Film } from './film';
@@ -35,7 +34,6 @@ export function PhotoFinishViewer(props: PhotoFinishViewerProps) {
   const finishIndex = film ? nearestFrame(film, timeMs) : 0;
   const index = film && stepped ? stepped.index : finishIndex;
   const atFinish = index === finishIndex;
-  useBackPress(onClose);
 
   return (
     <Modal

@@ -50,12 +50,18 @@ export function RepActions({ rep, onDone, onNext }: RepActionsProps) {
         />
       )}
       <View className="flex-row gap-2">
-        <Button label="Discard" variant="quiet" onPress={discard} className="flex-auto" />
+        {/* It keeps its width when the rep saves itself, so it never slides under a thumb. */}
+        <Button
+          label="Discard"
+          variant="quiet"
+          onPress={discard}
+          className={onNext ? 'min-w-[30%]' : 'flex-1'}
+        />
         {onNext && (
-          <Button label="Next Sprint" variant="quiet" onPress={onNext} className="flex-auto" />
+          <Button label="Next Sprint" variant="quiet" onPress={onNext} className="flex-1" />
         )}
         {onNext && !saved && (
-          <Button label="Done" variant="quiet" onPress={onDone} className="flex-auto" />
+          <Button label="Done" variant="quiet" onPress={onDone} className="min-w-[25%]" />
         )}
       </View>
     </>

@@ -1,7 +1,6 @@
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
-import { ObstacleBanner, useObstacle } from '@/components/run/obstacle-banner';
 import { Typography } from '@/components/ui/typography';
 import { NS_PER_S } from '@/constants/time';
 import { useNowNs } from '@/hooks/use-now-ns';
@@ -20,18 +19,16 @@ function RestClock({ sinceNs }: { sinceNs: number }) {
 /** Says whether the next START will be heard, and how long the rest has been. */
 export function RestBar() {
   const { startMethod } = useSetup();
-  const obstacle = useObstacle();
   const fault = useSession(({ microphone }) => microphone.fault);
   const listening = useSession(({ microphone }) => microphone.open) && !fault;
   const sinceNs = useSession((state) => state.endMonotonicNs);
   const waiting =
     startMethod === 'voice' && !fault ? 'Getting ready…' : 'Tap Next Sprint to go again';
 
-  if (obstacle) return <ObstacleBanner obstacle={obstacle} />;
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row flex-wrap items-center gap-x-2">
       <View className={clsx('size-2.5 rounded-full', listening ? 'bg-good' : 'bg-ink-soft')} />
-      <Typography aria-live="polite" variant="label" className="flex-1">
+      <Typography aria-live="polite" variant="label" className="min-w-[9rem] flex-1">
         {listening ? 'Listening for START' : waiting}
       </Typography>
       {sinceNs !== null && <RestClock sinceNs={sinceNs} />}

@@ -1,3 +1,4 @@
+import { ObstacleBanner, useObstacle } from '@/components/run/obstacle-banner';
 import { RecentAthletes } from '@/components/setup/athlete-field';
 import { useBackPress } from '@/hooks/use-back-press';
 import { useBeginSprint } from '@/hooks/use-begin-sprint';
@@ -9,18 +10,27 @@ import { RepScreen } from './rep-screen';
 import { RestBar } from './rest-bar';
 import { TodaysReps } from './todays-reps';
 
-export function ResultView({ rep }: { rep: Rep }) {
+function NextRep() {
   const { lastAthlete } = useSetup();
-  const beginSprint = useBeginSprint();
-  useBackPress(session.end);
+  const obstacle = useObstacle();
+  if (obstacle) return <ObstacleBanner obstacle={obstacle} />;
   return (
-    <RepScreen rep={rep} aside={<TodaysReps shownId={rep.id} />}>
+    <>
       <RestBar />
       <RecentAthletes
         label="Next"
         value={lastAthlete}
         onChange={(athlete) => session.changeSetup({ lastAthlete: athlete })}
       />
+    </>
+  );
+}
+
+export function ResultView({ rep }: { rep: Rep }) {
+  const beginSprint = useBeginSprint();
+  useBackPress(session.end);
+  return (
+    <RepScreen rep={rep} aside={<TodaysReps shownId={rep.id} />} status={<NextRep />}>
       <RepActions rep={rep} onDone={session.end} onNext={beginSprint} />
     </RepScreen>
   );

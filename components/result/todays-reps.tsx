@@ -39,12 +39,26 @@ function RepButton({ rep, shown }: { rep: Rep; shown: boolean }) {
   );
 }
 
+function RepGroup({ title, reps, shownId }: { title: string; reps: Rep[]; shownId: string }) {
+  if (reps.length === 0) return null;
+  return (
+    <>
+      <Typography role="heading" variant="caption" tone="soft" className="px-2 py-1">
+        {title}
+      </Typography>
+      {reps.map((rep) => (
+        <RepButton key={rep.id} rep={rep} shown={rep.id === shownId} />
+      ))}
+    </>
+  );
+}
+
 /** Newest first. Reps to check from earlier days follow, so that all can be settled from here. */
 export function TodaysReps({ shownId }: { shownId: string }) {
   const since = startOfToday().toISOString();
-  const reps = useSprintsStore((state) => state.reps).filter(
-    (rep) => isKept(rep) && (rep.startedAt >= since || rep.status === 'to-check'),
-  );
+  const reps = useSprintsStore((state) => state.reps).filter(isKept);
+  const today = reps.filter((rep) => rep.startedAt >= since);
+  const earlier = reps.filter((rep) => rep.startedAt < since && rep.status === 'to-check');
   return (
     <View className="w-[38%] overflow-hidden rounded-card bg-surface">
       <ScrollView
@@ -52,12 +66,8 @@ export function TodaysReps({ shownId }: { shownId: string }) {
         style={StyleSheet.absoluteFill}
         contentContainerClassName="p-1.5"
       >
-        <Typography role="heading" variant="caption" tone="soft" className="px-2 py-1">
-          Today
-        </Typography>
-        {reps.map((rep) => (
-          <RepButton key={rep.id} rep={rep} shown={rep.id === shownId} />
-        ))}
+        <RepGroup title="Today" reps={today} shownId={shownId} />
+        <RepGroup title="Earlier" reps={earlier} shownId={shownId} />
       </ScrollView>
     </View>
   );

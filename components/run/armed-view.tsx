@@ -5,6 +5,7 @@ import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { GiantText } from '@/components/ui/giant-text';
+import { NoticeRoom } from '@/components/ui/notice-toast';
 import { Screen } from '@/components/ui/screen';
 import { Typography } from '@/components/ui/typography';
 import { useBackPress } from '@/hooks/use-back-press';
@@ -79,6 +80,7 @@ export function ArmedView() {
       accessory={disarmNs !== null && <DisarmBadge disarmNs={disarmNs} />}
     >
       <ScrollView tabIndex={0} contentContainerClassName="grow gap-2 px-4">
+        <NoticeRoom />
         <LowLightWarning />
         <View className="grow justify-center gap-3">
           <Typography

@@ -34,38 +34,40 @@ export function RecentAthletes({ value, onChange, label }: AthleteProps & { labe
   const scroller = useRef<ScrollView>(null);
   if (squad.length === 0) return null;
   return (
-    <ScrollView
-      ref={scroller}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="shrink-0 grow-0"
-      contentContainerClassName="items-center gap-2"
-    >
+    <View className="flex-row items-center gap-2">
       {label && (
         <Typography variant="label" tone="soft">
           {label}
         </Typography>
       )}
-      {[null, ...squad].map((athlete) => {
-        const chosen = athleteKey(athlete) === athleteKey(value);
-        return (
-          <View
-            key={athleteKey(athlete)}
-            // The row opens at whoever ran last, so that the next in line needs no swipe.
-            onLayout={({ nativeEvent: { layout } }) =>
-              chosen && scroller.current?.scrollTo({ x: layout.x - LEAD_IN, animated: false })
-            }
-          >
-            <Chip
-              spokenLabel={label && `${label}: ${athleteLabel(athlete)}`}
-              label={athleteLabel(athlete)}
-              chosen={chosen}
-              onPress={() => onChange(athlete)}
-            />
-          </View>
-        );
-      })}
-    </ScrollView>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="items-center gap-2"
+      >
+        {[null, ...squad].map((athlete) => {
+          const chosen = athleteKey(athlete) === athleteKey(value);
+          return (
+            <View
+              key={athleteKey(athlete)}
+              className="max-w-[200px]"
+              // The row opens at whoever ran last, so that the next in line needs no swipe.
+              onLayout={({ nativeEvent: { layout } }) =>
+                chosen && scroller.current?.scrollTo({ x: layout.x - LEAD_IN, animated: false })
+              }
+            >
+              <Chip
+                spokenLabel={label && `${label}: ${athleteLabel(athlete)}`}
+                label={athleteLabel(athlete)}
+                chosen={chosen}
+                onPress={() => onChange(athlete)}
+              />
+            </View>
+          );
+        })}
+      </ScrollView>
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { dismissNotice, useNoticeStore } from '@/store/notice-store';
+import { dismissNotice, setNoticeHeight, useNoticeStore } from '@/store/notice-store';
 
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
@@ -14,6 +14,12 @@ const KINDS = {
   error: { icon: 'alert-circle', color: 'danger', shownMs: 8000 },
   lasting: { icon: 'warning', color: 'caution', shownMs: null },
 } as const;
+
+/** Goes first on a screen whose top must be read from the track, so that no notice covers it. */
+export function NoticeRoom() {
+  const height = useNoticeStore(({ notice, height }) => (notice ? height : 0));
+  return height > 0 && <View style={{ height }} />;
+}
 
 /** Sits under the header and far above the main button, so that both stay within reach. */
 export function NoticeToast() {
@@ -33,6 +39,7 @@ export function NoticeToast() {
     <View
       className="absolute inset-x-4 z-50 flex-row items-center gap-2 rounded-control border border-hairline bg-raised pl-3"
       style={{ top: top + HEADER_HEIGHT }}
+      onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
     >
       <Icon name={icon} size={20} color={color} />
       <Typography role="alert" className="flex-1 py-2">

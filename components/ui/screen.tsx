@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBackPress } from '@/hooks/use-back-press';
+
 import { IconButton } from './icon-button';
 import { Typography } from './typography';
 
@@ -17,23 +19,28 @@ type ScreenProps = {
   aboveTabs?: boolean;
 };
 
+/** Takes Android's Back too, which a session on the screen beneath would otherwise get. */
+function BackButton({ onBack }: { onBack(): void }) {
+  useBackPress(onBack);
+  return <IconButton icon="chevron-back" label="Back" onPress={onBack} className="-ml-3" />;
+}
+
 export function Screen({ title, children, accessory, onBack, aboveTabs }: ScreenProps) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View
-      className="flex-1 bg-canvas"
+      className="flex-1 bg-canvas web:select-none"
       style={{ paddingTop: top, paddingBottom: aboveTabs ? 0 : bottom }}
     >
       <View className="flex-row items-center gap-2 px-4" style={{ minHeight: HEADER_HEIGHT }}>
-        {onBack && (
-          <IconButton icon="chevron-back" label="Back" onPress={onBack} className="-ml-3" />
-        )}
+        {onBack && <BackButton onBack={onBack} />}
         <Typography
           role="heading"
           variant="title"
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
-          className="shrink-0 grow"
+          // A browser ignores the multiplier.
+          className="shrink-0 grow web:text-[min(1.5rem,31px)] web:leading-[1.42]"
         >
           {title}
         </Typography>
