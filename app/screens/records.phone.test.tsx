@@ -5,6 +5,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Path } from 'react-native-svg';
 
+import { TodaysReps } from '@/components/result/todays-reps';
 import { backend } from '@/services/storage/backend';
 import version1 from '@/services/storage/testing/fixtures/version-1.json';
 import { makeRun } from '@/services/storage/testing/runs';
@@ -120,6 +121,20 @@ test('a distance that the time cannot fit asks for a check, and can be put back'
   await screen.findByRole('button', { name: 'Check this rep' });
   await press('100 m', 'radio');
   await screen.findByText('Personal best');
+});
+
+test('History does not call itself empty while a rep waits to be checked', async () => {
+  await open(HistoryScreen, [makeRun({ status: 'to-check', doubts: ['big-pb'] })]);
+  await screen.findByText('A very big PB');
+  expect(screen.queryByText(/No sprints yet/)).toBeNull();
+});
+
+test("an earlier day's rep to check is not listed as today's", async () => {
+  const today = makeRun({ timeMs: 12_630, startedAt: new Date().toISOString() });
+  const runs = [onDay(1, { timeMs: 13_000 }), onDay(2, { status: 'to-check' }), today];
+  await open(() => <TodaysReps shownId={today.id} />, runs);
+  const texts = await screen.findAllByText(/^(Today|Earlier|\d+\.\d\d)$/);
+  expect(texts.map(({ props }) => props.children)).toEqual(['Today', '12.63', 'Earlier', '12.40']);
 });
 
 test('a manual finish cannot be made to count', async () => {

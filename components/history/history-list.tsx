@@ -5,6 +5,7 @@ import { useExport } from '@/components/progress/use-export';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useSprintsStore } from '@/store/sprints-store';
 import { athleteLabel } from '@/utils/athlete';
 import { personalBestIds } from '@/utils/records';
 
@@ -17,6 +18,7 @@ import { useListedSprints } from './use-listed-sprints';
 export function HistoryList() {
   const navigation = useAppNavigation();
   const sprints = useListedSprints();
+  const noneToCheck = useSprintsStore(({ toCheck }) => toCheck.length === 0);
   const bests = personalBestIds(sprints);
   const exportRuns = useExport();
   const exportDay = (day: string) =>
@@ -38,13 +40,15 @@ export function HistoryList() {
         </>
       }
       ListEmptyComponent={
-        <EmptyState icon="list-outline" message="No sprints yet – time your first one.">
-          <Button
-            label="Time a sprint"
-            className="px-6"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Time' })}
-          />
-        </EmptyState>
+        noneToCheck ? (
+          <EmptyState icon="list-outline" message="No sprints yet – time your first one.">
+            <Button
+              label="Time a sprint"
+              className="px-6"
+              onPress={() => navigation.navigate('Tabs', { screen: 'Time' })}
+            />
+          </EmptyState>
+        ) : null
       }
       renderItem={({ item: run, index }) => (
         <>

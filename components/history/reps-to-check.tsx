@@ -23,19 +23,21 @@ function CheckRow({ rep }: { rep: Rep }) {
       onPress={() => navigation.navigate('Check', { id: rep.id })}
       className="mb-2 flex-row items-center gap-3 rounded-card border border-caution bg-surface px-4 py-2.5"
     >
-      <Typography variant="heading" style={{ fontVariant: ['tabular-nums'] }}>
-        {time}
-      </Typography>
-      <View className="flex-1">
-        <Typography variant="label" tone="caution">
-          {reason}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+        <Typography variant="heading" style={{ fontVariant: ['tabular-nums'] }}>
+          {time}
         </Typography>
-        <Typography tone="soft" numberOfLines={1}>
-          {what}
-        </Typography>
-        <Typography tone="soft">
-          {formatShortDate(rep.startedAt)}, {formatTimeOfDay(rep.startedAt)}
-        </Typography>
+        <View className="min-w-[8rem] flex-1">
+          <Typography variant="label" tone="caution">
+            {reason}
+          </Typography>
+          <Typography tone="soft" numberOfLines={1}>
+            {what}
+          </Typography>
+          <Typography tone="soft">
+            {formatShortDate(rep.startedAt)}, {formatTimeOfDay(rep.startedAt)}
+          </Typography>
+        </View>
       </View>
       <Icon name="chevron-forward" size={18} />
     </Pressable>

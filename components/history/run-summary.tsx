@@ -40,7 +40,7 @@ export function RunSummary({ run, best }: { run: Rep; best: Sprint | null }) {
     <View className="items-center gap-1">
       <GiantText maxSize={64}>{formatSeconds(run.timeMs)}</GiantText>
       {run.status === 'to-check' ? (
-        <View className="w-full">
+        <View className="mb-2 w-full">
           <Verdict rep={run} />
         </View>
       ) : (
