@@ -1,4 +1,4 @@
-import { clamp, mean, quantile, range, spreadEvenly, sum } from '@/utils/statistics';
+import { clamp, mean, median, quantile, range, spreadEvenly, sum } from '@/utils/statistics';
 
 import type { BackgroundModel } from './background-model';
 import { findCore, findTrunk, outline } from './core';
@@ -20,6 +20,8 @@ export type Detection = {
   reach: number;
   /** How many seconds it is followed on each side of the line. */
   followedS: number;
+  /** By how many levels it differs from the background. */
+  contrast: number;
   /** Whether all of it has the colour of shaded ground. */
   isShaded: boolean;
   /** Whether someone else may be part of it. */
@@ -35,8 +37,6 @@ const FOLLOWED = { travel: 0.25, minS: 0.3, maxS: 0.6, maxShots: 12 };
 const SHARPENING = { reach: 6, tallColumns: 20, maxChange: 0.3 };
 /** Runners leave 0.7 and more. */
 const MIN_VACATED = 0.55;
-/** A runner in the far lane has 8. */
-const MIN_CORE_ROWS = 5;
 const MIN_LIT_SHARE = 0.25;
 /** Someone so near that the frame cuts off their legs is measured by the depth of their body. */
 const HEIGHT_PER_DEPTH = 6.5;
@@ -121,8 +121,7 @@ export function detect(
 
   const isCutOff = top + rows >= grid.rows - 1;
   const depth = measureDepth(overlay, trunk);
-  const isFlat = !isCutOff && depth > MAX_DEPTH_PER_HEIGHT * rows;
-  if (isFlat || core.rows < MIN_CORE_ROWS) return { footprint };
+  if (!isCutOff && depth > MAX_DEPTH_PER_HEIGHT * rows) return { footprint };
 
   const aheadAbove = (cells: number[], share: number) =>
     cells
@@ -135,6 +134,7 @@ export function detect(
     height: (isCutOff ? Math.max(rows, HEIGHT_PER_DEPTH * depth) : rows) * grid.stepY,
     reach: Math.max(...aheadAbove(core.cells, 1 / 3)) - middle,
     followedS,
+    contrast: median(core.cells.map((cell) => overlay.contrast[cell])),
     isShaded,
     isMerged: false,
     footprint,

@@ -42,6 +42,14 @@ export function maskForeground(
   return { time: shot.time, picture, contrast, span };
 }
 
+export function withoutFaint(mask: ForegroundMask, least: number): ForegroundMask {
+  const contrast = mask.contrast.slice();
+  for (let cell = 0, end = contrast.length; cell < end; cell++) {
+    if (contrast[cell] < least) contrast[cell] = 0;
+  }
+  return { ...mask, contrast };
+}
+
 /** The pixels that someone takes up in one row of a sketch. */
 export function spanAt(
   { grid, speed, rows }: Footprint,

@@ -1,5 +1,5 @@
 import type { Frame } from '@/types/camera';
-import { clamp, median, nearestQuantile, range } from '@/utils/statistics';
+import { clamp, nearestQuantile, range } from '@/utils/statistics';
 
 import { blackLevel, evenGains, type Gains, type Shot } from './shot';
 
@@ -7,8 +7,6 @@ import { blackLevel, evenGains, type Gains, type Shot } from './shot';
 const POINTS = 24;
 /** Luma this near white or black says nothing about the light. */
 const CLIPPED = { white: 232, black: 5 };
-/** A greater change of exposure between shots is believed only if little of the view escapes it. */
-const GAIN_JUMP = 0.12;
 /** People may hide all but this share of the view, or of one band. */
 const SCENERY_SHARE = 0.3;
 /** Bands are believed when the scenery is this far off an even gain, and they halve that. */
@@ -75,28 +73,15 @@ function measureBands(ratios: Float64Array, lineStep: number, pointStep: number,
   });
 }
 
-function measureExposure(sorted: Float64Array, last: number): number {
-  const enough = SCENERY_SHARE * POINTS * POINTS;
-  if (sorted.length < enough) return last;
-  // A body that fills most of the view also moves the median, but leaves the rest as it was.
-  const gain = sorted[sorted.length >> 1];
-  const isNear = (a: number, b: number, tolerance: number) => Math.abs(a / b - 1) < tolerance;
-  const stillHolds = (known: number) =>
-    !isNear(gain, known, GAIN_JUMP) &&
-    sorted.filter((ratio) => isNear(ratio, known, GAIN_JUMP / 4)).length >= (2 / 3) * enough;
-  return [1, last].find(stillHolds) ?? gain;
-}
-
 /**
  * The gains that match a shot to the reference's light: one for the whole frame, or one for each
  * band where the light flickers. Bands stand upright when the sensor is turned, as in a phone.
- * The shot comes with its neighbour's shift and gains.
+ * The shot comes with its neighbour's shift.
  */
 export function measureGains(reference: Float64Array, shot: Shot): Gains {
   const ratios = sampleLight(shot.frame, shot.shiftX, shot.shiftY);
   for (let i = 0; i < ratios.length; i++) ratios[i] = reference[i] / ratios[i];
-  const last = median(shot.gains.across) * median(shot.gains.down);
-  const even = measureExposure(sortUsable(ratios.slice()), last);
+  const even = commonRatio(ratios.slice()) || 1;
   const evenError = remainingError(ratios, [even], [1]);
   if (!(evenError > BANDS.minError)) return evenGains(even);
   const fits = ({ across, down }: Gains) =>

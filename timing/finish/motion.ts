@@ -7,8 +7,8 @@ import type { Grid } from './picture';
 const SHOTS = 7;
 /** Shots are compared in pairs this far apart, so that even a walker has moved between them. */
 const PAIR_DISTANCE = 3;
-/** Limbs move, so a shot need fill only this much of the core to have the body in it. */
-const MIN_FILLED = 0.45;
+/** Two colours are different things when they differ by this share of the contrast. */
+const OTHER_COLOUR = 0.6;
 
 /** Someone else may have stepped into the place. */
 function isOtherColour(
@@ -17,7 +17,10 @@ function isOtherColour(
   at: number,
 ) {
   const light = Math.abs(a.light[at] - b.light[at]);
-  return light + Math.abs(a.blue[at] - b.blue[at]) + Math.abs(a.red[at] - b.red[at]) > contrast[at];
+  return (
+    light + Math.abs(a.blue[at] - b.blue[at]) + Math.abs(a.red[at] - b.red[at]) >
+    OTHER_COLOUR * contrast[at]
+  );
 }
 
 /**
@@ -37,19 +40,18 @@ export function vacatedShare(
   const leftEmpty = (own: Placed, other: Placed) => {
     const origin = Math.round(own.column);
     const moved = direction * (origin - Math.round(other.column));
-    let [expected, filled, empty] = [0, 0, 0];
+    let [filled, empty] = [0, 0];
     for (const cell of core) {
       const column = origin + direction * ((cell % columns) - centre);
       const at = Math.floor(cell / columns) * grid.columns + column;
       const isStillCovered = Math.abs(moved) < centre && inCore.has(cell + moved);
       if (isStillCovered || column < 0 || column >= grid.columns) continue;
       if (own.mask.contrast[at] === HIDDEN || other.mask.contrast[at] === HIDDEN) continue;
-      expected += overlay.solid[cell];
       if (!own.mask.contrast[at]) continue;
       filled++;
       if (!other.mask.contrast[at] || isOtherColour(own.mask, other.mask, at)) empty++;
     }
-    return expected > 0 ? [empty / Math.max(filled, MIN_FILLED * expected)] : [];
+    return filled > 0 ? [empty / filled] : [];
   };
   const shots = spreadEvenly(placed, SHOTS, ({ column }) => column);
   const distance = Math.min(PAIR_DISTANCE, shots.length >> 1);

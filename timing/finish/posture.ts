@@ -26,7 +26,7 @@ const BODY_SOLID = 0.6;
 const UPPER_SHARE = 0.4;
 /** Of the height, and of the trunk's width. */
 const NECK = { thickness: 0.07, maxShare: 0.8 };
-const FAINT_HEAD = { solid: 0.3, thickness: 0.03 };
+const FAINT_HEAD = { solid: 0.3, thickness: 0.03, length: 0.08 };
 /** How many times as long as wide a shape must be to have a clear lean, or any. */
 const ELONGATION = { clear: 1.6, some: 1.3 };
 /** In radians: from where the chest's edge is unsure, the head is level with it, and hides it. */
@@ -90,17 +90,29 @@ function findCrown(lines: number[][], from: number, tallRows: number): number {
   return from + totals.indexOf(Math.max(...totals));
 }
 
+/** A bowed head has air under it, unlike that of the taller of two people abreast. */
+function overhangs(points: Point[], rows: number): boolean {
+  const across = points.map(({ x }) => x);
+  const neck = Math.round(quantile(across, 0.8));
+  return across.filter((x) => x === neck).length < NECK.maxShare * rows;
+}
+
 export function measurePosture(overlay: Overlay, region: RegionOfInterest): Posture {
   const { lines, least } = cutUpperBody(overlay, region.tallRows);
   const points = findPoints(lines, least, region);
   const axis = measureAxis(points);
-  const lean = axis.elongation > ELONGATION.clear ? Math.max(0, axis.lean) : 0;
-  const isLevel = lean > LEAN.level;
-  const isSquat = !isLevel && Math.abs(axis.lean) > LEAN.level && axis.elongation > ELONGATION.some;
+  const firmLean = axis.elongation > ELONGATION.clear ? Math.max(0, axis.lean) : 0;
   const across = points.map(({ x }) => x);
   const firmly = Math.max(...across);
-  const crown = isLevel ? findCrown(lines, firmly, region.tallRows) : firmly;
+  const crown = firmLean > LEAN.forward ? findCrown(lines, firmly, region.tallRows) : firmly;
   const length = crown - Math.min(...across);
+  // A whole head beyond the firm cells hangs before them, whatever their own axis.
+  const hangs = crown - firmly > FAINT_HEAD.length * region.tallColumns;
+  const lean = hangs ? Math.max(firmLean, LEAN.diving) : firmLean;
+  const isLevel = lean > LEAN.level;
+  const isSquat = isLevel
+    ? !overhangs(points, lines.length)
+    : Math.abs(axis.lean) > LEAN.level && axis.elongation > ELONGATION.some;
   const { upperBody, headAndNeck, depth } = PROPORTIONS;
   const height = isLevel
     ? length / Math.sin(lean) / upperBody
@@ -112,7 +124,7 @@ export function measurePosture(overlay: Overlay, region: RegionOfInterest): Post
     girth: isLevel ? 0 : measureGirth(lines, least),
     isSquat,
     isLevel,
-    isDiving: lean > LEAN.diving,
+    isDiving: lean >= LEAN.diving,
     torso: lean > LEAN.forward ? torso : null,
   };
 }

@@ -11,10 +11,6 @@ import { measureTrack, type Track } from './track';
 import type { CrossingWindow } from './watcher';
 
 const BODY_HEIGHT_M = 1.72;
-/** In frame heights a second: less than a walker in the far lane. */
-const MIN_SPEED = 0.08;
-/** A close measurement must confirm the speed that it set out from, within this share. */
-const SPEED_AGREEMENT = 0.18;
 
 // In body heights, or body heights a second.
 const MAX_SCATTER = 0.07;
@@ -30,7 +26,7 @@ const AHEAD = { usual: 0.08, most: 0.3 };
 /** How far off the line the runner may be in a sharp photo before a coarser one is preferred. */
 const PHOTO_TOLERANCE = 0.06;
 /** A time is an estimate past this standard error, or with no shot this near it. */
-const SURE = { errorS: 0.005, unseenS: 0.1, leastScatter: 0.008, shots: 3 };
+const SURE = { errorS: 0.005, unseenS: 0.1, shots: 3 };
 
 type Scene = { window: CrossingWindow; shots: Shot[]; line: number };
 
@@ -39,19 +35,6 @@ function isDue({ trajectory: { x, speed }, height }: Detection, { window, line }
   const middleNs = window.peakNs + ((line - x) / speed) * NS_PER_S;
   const slackNs = ((AHEAD.most * height * window.rowStep) / Math.abs(speed)) * NS_PER_S;
   return middleNs > window.fromNs - slackNs / 2 && middleNs < window.untilNs + slackNs;
-}
-
-function follow(detection: Detection, others: Detection[], scene: Scene): Track | null {
-  let { trajectory } = detection;
-  for (let attempt = 0; attempt < 2; attempt++) {
-    const guess = { ...detection, trajectory };
-    const track = measureTrack(scene.shots, guess, others, scene.line, scene.window.rowStep);
-    if (!track || !(Math.abs(track.trajectory.speed) >= MIN_SPEED * scene.window.height)) break;
-    const agrees = Math.abs(track.trajectory.speed / trajectory.speed - 1) <= SPEED_AGREEMENT;
-    if (agrees && track.scatter <= MAX_SCATTER) return track;
-    trajectory = track.trajectory;
-  }
-  return null;
 }
 
 const aheadOf = ({ torso, height }: Track) => torso?.ahead ?? AHEAD.usual * height;
@@ -77,7 +60,7 @@ function isEstimate(track: Track, time: number): boolean {
   const { trajectory, isDoubtful, height, times, scatter } = track;
   const middle = mean(times);
   const spread = sum(times.map((one) => (one - middle) ** 2));
-  const strayS = (Math.max(scatter, SURE.leastScatter) * height) / Math.abs(trajectory.speed);
+  const strayS = (scatter * height) / Math.abs(trajectory.speed);
   const errorS = strayS * Math.sqrt(1 / times.length + (time - middle) ** 2 / spread);
   const isSeen = times.some((one) => Math.abs(one - time) <= SURE.unseenS);
   return isDoubtful || !isSeen || times.length < SURE.shots || errorS > SURE.errorS;
@@ -85,13 +68,12 @@ function isEstimate(track: Track, time: number): boolean {
 
 function toCrossing(track: Track, scene: Scene): Crossing | null {
   const { window } = scene;
-  if (!wentThrough(track, scene)) return null;
+  const speed = Math.abs(track.trajectory.speed) / track.height;
+  const isBody = speed > 0 && speed <= MAX_SPEED && track.scatter <= MAX_SCATTER;
+  if (!isBody || !wentThrough(track, scene)) return null;
   const time = crossingTime(track, scene);
   const timestampNs = window.peakNs + time * NS_PER_S;
-  const speed = Math.abs(track.trajectory.speed) / track.height;
-  if (!(timestampNs >= window.fromNs && timestampNs <= window.untilNs && speed <= MAX_SPEED)) {
-    return null;
-  }
+  if (!(timestampNs >= window.fromNs && timestampNs <= window.untilNs)) return null;
   const size = track.height / window.height;
   const estimated = isEstimate(track, time);
   if (estimated && size < FLAPPING.size && speed < FLAPPING.speed) return null;
@@ -115,7 +97,7 @@ export function findCrossings(window: CrossingWindow): Crossing[] {
     .filter((detection) => isDue(detection, scene))
     .flatMap((detection) => {
       const others = detections.filter((other) => other !== detection && !other.isShaded);
-      const track = follow(detection, others, scene);
+      const track = measureTrack(scene.shots, detection, others, line, window.rowStep);
       return (track && toCrossing(track, scene)) ?? [];
     })
     .sort((a, b) => a.timestampNs - b.timestampNs);

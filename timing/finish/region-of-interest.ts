@@ -11,7 +11,6 @@ export type RegionOfInterest = {
   background: BackgroundModel;
   placed: Placed[];
   direction: number;
-  columnsPerSecond: number;
   /** The runner's height in columns and in rows. */
   tallColumns: number;
   tallRows: number;
@@ -101,7 +100,6 @@ export function cutRegion(
     background,
     placed,
     direction: Math.sign(speed),
-    columnsPerSecond: Math.abs(speed) / stepX,
     tallColumns,
     tallRows,
     reach,

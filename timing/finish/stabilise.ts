@@ -21,8 +21,6 @@ const STEPS = [[1, 0], [-1, 0], [0, 1], [0, -1], [3, 0], [-3, 0]];
 const CLEAR_IMPROVEMENT = 0.9;
 /** A view is another one when even its best strip matches this much worse than is usual. */
 const OTHER_VIEW = { ratio: 2, margin: 1.5 };
-/** It is also another from the moment that nearly all strips get worse at once. */
-const KNOCK = { ratio: 1.3, margin: 1, strips: 7, afterS: 0.2 };
 
 /** Points of the reference shot, by which the others are matched to it. */
 type Probe = {
@@ -114,20 +112,14 @@ function align(probe: Probe, guess: Shot): Aligned {
   return best;
 }
 
-/** Aligns each shot starting from its neighbour, until the view suddenly becomes another. */
+/** Aligns each shot starting from its neighbour. */
 function alignOutwards(probe: Probe, reference: Shot, side: Shot[]): Aligned[] {
   const aligned: Aligned[] = [];
   for (const { frame, time } of side) {
-    const last = aligned.at(-1);
-    const neighbour = last?.shot ?? reference;
+    const neighbour = aligned.at(-1)?.shot ?? reference;
     const spacing = Math.abs(time) < SPACING.reachS ? SPACING.nearS : SPACING.farS;
     if (Math.abs(time - neighbour.time) < spacing) continue;
-    const next = align(probe, { ...neighbour, frame, time });
-    const worse = next.errors.filter(
-      (error, i) => last && error > KNOCK.ratio * last.errors[i] + KNOCK.margin,
-    );
-    if (worse.length >= KNOCK.strips && Math.abs(time) > KNOCK.afterS) break;
-    aligned.push(next);
+    aligned.push(align(probe, { ...neighbour, frame, time }));
   }
   return aligned;
 }

@@ -3,8 +3,6 @@ import { mean, median, quantile, range, sum } from '@/utils/statistics';
 import { type Core, findValley } from './core';
 import type { Overlay } from './overlay';
 
-/** Head to hips is about half of a person, and always in the core. */
-const MAX_HEIGHT_PER_CORE = 2.1;
 /** The share of the core's rows above which no shadow lies. */
 const ABOVE_GROUND = 0.8;
 /** Swinging legs leave at least this share of the trunk's mass in a row. */
@@ -25,8 +23,7 @@ function rowMasses(overlay: Overlay, core: Core, clearContrast: number): number[
   const flanks = [range(0, centre - stride), range(centre + stride + 1, columns)]
     .map((flank) => flank.filter((column) => shown[column] >= 2))
     .filter(({ length }) => length > 0);
-  const until = Math.min(rows, core.top + MAX_HEIGHT_PER_CORE * core.rows);
-  return range(core.top, until).map((row) => {
+  return range(core.top, rows).map((row) => {
     const weigh = (column: number) =>
       Math.min(solid[row * columns + column], contrast[row * columns + column] / clearContrast);
     const noises = flanks.map((flank) => mean(flank.map(weigh)));

@@ -2,7 +2,7 @@ import { clamp } from '@/utils/statistics';
 
 import { modelBackground } from './background-model';
 import { detect, type Detection } from './detection';
-import { type Footprint, hide, maskForeground } from './foreground-mask';
+import { type Footprint, hide, maskForeground, withoutFaint } from './foreground-mask';
 import type { Grid } from './picture';
 import { withoutShade } from './shadow';
 import type { Shot } from './shot';
@@ -15,6 +15,8 @@ const REACH = 0.55;
 const FOLLOWED_S = 0.65;
 /** Shots are followed this far apart, and further by the square of their time from the peak. */
 const SPACING = { leastS: 0.014, perSquareS: 0.3 };
+/** A body leaves a faint trail on the scenery, in levels and as a share of its own contrast. */
+const FAINT = { most: 20, share: 0.2 };
 const MAX_TRAJECTORIES = 4;
 /** What the smallest runner gathers in a few shots, and more than a body's limbs leave over. */
 const MIN_VOTES = { first: 20, later: 60 };
@@ -92,7 +94,8 @@ export function survey(shots: Shot[], line: number, rowStep: number): Detection[
       masks = masks.map((mask) => withoutShade(mask, background));
       detections.push(found);
     } else {
-      masks = masks.map((mask) => hide(mask, grid, [found.footprint]));
+      const faint = Math.min(FAINT.most, FAINT.share * found.contrast);
+      masks = masks.map((mask) => hide(withoutFaint(mask, faint), grid, [found.footprint]));
       const joined = detections.map((one) => !one.isShaded && join(one, found, line, rowStep));
       const at = joined.findIndex(Boolean);
       detections[at < 0 ? detections.length : at] = joined[at] || found;

@@ -16,7 +16,6 @@ const MAX_FLARE = 0.4;
 /** The narrowest part of a body, and the widest that motion blur smears its edge. */
 const NECK_DEPTH = 0.05;
 const EDGE_WIDTH = 0.04;
-const MAX_EXPOSURE_S = 1 / 60;
 
 /** A body that is absent from more than half of the shots has no outline to measure. */
 const MIN_SOLID = 0.45;
@@ -71,8 +70,7 @@ function measureRow(overlay: Overlay, row: number, level: number, region: Region
   );
   const half = (inside + Math.min(inside, ...contrast.slice(at + 1, at + 1 + width))) / 2;
   const lastStrong = range(inner, at + 1).findLast((column) => contrast[column] >= half) ?? at;
-  const maxBlur = 1 + (MAX_EXPOSURE_S / 2) * region.columnsPerSecond;
-  const front = clamp(fallTo(contrast, lastStrong, half), outline - maxBlur, outline);
+  const front = Math.min(fallTo(contrast, lastStrong, half), outline);
   return { front, depth: until - from };
 }
 

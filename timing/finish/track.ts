@@ -41,8 +41,6 @@ const MAX_BESIDE = 0.1;
 const MAX_TRUNK_DEPTH = 0.2;
 /** A smaller body's outline is too blurred for that. */
 const MIN_SHARP_COLUMNS = 85;
-/** In body heights a second. */
-const MIN_DIVE_SPEED = 1;
 
 /** Leaves out the shots in which a bystander, a flag or someone passing covers the body. */
 function dropCovered(placed: Placed[], grid: Grid, overlay: Overlay, direction: number) {
@@ -108,8 +106,6 @@ export function measureTrack(
   const overlay = layOver(placed, grid, direction, reach);
   const posture = measurePosture(overlay, region);
   const height = posture.height * grid.stepX;
-  // A dog, a flag or an arm is level and slow, and a diving runner never.
-  if (posture.isLevel && Math.abs(trajectory.speed) < MIN_DIVE_SPEED * height) return null;
   const { torso, isSure } = chooseTorso(findTorso(overlay, region), posture);
   const isAlone = others.every((other) => other.height < detection.height / 2);
   const isMerged = detection.isMerged || posture.isSquat || (isAlone && isFlanked(posture, torso));
