@@ -34,9 +34,9 @@ async function exportFrom(page, name) {
 test('the tutorial shows once, ends in Setup and can be replayed', async ({ page }) => {
   await page.goto('/');
   for (const text of [
-    /level with the finish/,
+    /in line with the finish/,
     /real finish line/,
-    /lasts 5 minutes/,
+    /keeps listening between sprints/,
     /not on the beep/,
     /torso/,
   ]) {
