@@ -1,7 +1,7 @@
 import { highPass } from './biquad';
 import type { Sound } from './sound';
 import { fromDb, SAMPLES_PER_HOP, hops } from './hops';
-import type { Vowel } from './vowel-finder';
+import { meanPeriodicity, type Vowel } from './vowel-finder';
 
 /** Room for the "st" before the vowel and the "t" after it. */
 const LEAD_HOPS = hops(300);
@@ -14,6 +14,7 @@ const MARGIN_HOPS = hops(30);
 const NEIGHBOUR = { before: fromDb(-10), after: fromDb(-4) };
 /** The "s" lies within this of the vowel, and above this pitch. */
 const FRICATIVE = { hops: hops(230), hz: 3000 };
+const MIN_PERIODICITY = 0.55;
 const FADE_SAMPLES = hops(20) * SAMPLES_PER_HOP;
 const PEAK = 0.9;
 
@@ -39,8 +40,10 @@ function lastHop({ loudness }: Sound, { fall, peak }: Vowel): number {
  */
 export function cutClip(sound: Sound, vowel: Vowel, previous: Vowel | null): Float32Array {
   const clear = firstClearHop(vowel, previous);
-  // Fricative energy near a louder sound is that sound's own, and would turn a bark after START into the word.
-  const ownsFricative = !previous || previous.peak < vowel.peak;
+  // A louder or rougher sound brings fricative energy of its own, which would turn a bark after it
+  // into the word.
+  const ownsFricative =
+    !previous || (previous.peak < vowel.peak && meanPeriodicity(sound, previous) > MIN_PERIODICITY);
   const first = ownsFricative ? Math.min(clear, vowel.rise - FRICATIVE.hops) : clear;
   const from = Math.max(0, first) * SAMPLES_PER_HOP;
   const clip = sound.cut(first, lastHop(sound, vowel));

@@ -13,6 +13,8 @@ export type Texture = {
   steadiness: number;
   /** Where its power lies within the band of the low harmonics. */
   centreHz: number;
+  /** How far its power lies from that centre: nothing for a pure tone. */
+  widthHz: number;
   /** How long its strength is spread over, which the smoothed loudness overstates for a click. */
   spreadMs: number;
 };
@@ -43,13 +45,19 @@ function measureSteadiness(wave: Float32Array): number {
 }
 
 /** The higher a sound, the less each sample resembles the one before it. */
-function measureCentreHz(wave: Float32Array): number {
-  let [energy, product] = [0, 0];
-  for (let i = 1; i < wave.length; i++) {
+function measureSpectrum(wave: Float32Array): Pick<Texture, 'centreHz' | 'widthHz'> {
+  let [energy, first, second] = [0, 0, 0];
+  for (let i = 1, end = wave.length - 1; i < end; i++) {
+    const neighbours = (wave[i - 1] + wave[i + 1]) / 2;
     energy += wave[i] * wave[i];
-    product += wave[i] * wave[i - 1];
+    first += wave[i] * neighbours;
+    second += neighbours * neighbours;
   }
-  return (Math.acos(product / energy) * RATE) / (2 * Math.PI);
+  // These are the mean and the spread of the cosine of its frequencies.
+  const cosine = first / energy;
+  const spread = Math.sqrt(Math.max(0, second / energy - cosine ** 2));
+  const [angle, toHz] = [Math.acos(cosine), RATE / (2 * Math.PI)];
+  return { centreHz: angle * toHz, widthHz: (spread / Math.sin(angle)) * toHz };
 }
 
 function measureSpreadMs(wave: Float32Array): number {
@@ -69,7 +77,7 @@ export function measureTexture(sound: Sound, { rise, fall }: Vowel): Texture {
   return {
     voicing: mean([...sound.periodicity.slice(from, Math.min(fall, from + EXAMINED_HOPS))]),
     steadiness: measureSteadiness(wave),
-    centreHz: measureCentreHz(wave),
+    ...measureSpectrum(wave),
     spreadMs: measureSpreadMs(wave),
   };
 }

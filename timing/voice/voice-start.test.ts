@@ -41,6 +41,11 @@ describe('words and bursts', () => {
     expect((await listen(bird, { isStart: async () => 0.7 })).bursts).toHaveLength(1);
   });
 
+  it('offers a note as steady as a horn, which a well-held shout is too', async () => {
+    const horn = mix(quiet(), ...[480, 720, 960].map((hz) => [1, tone(0.4, hz, 0.1)]));
+    expect((await listen(horn, { isStart: never })).bursts).toHaveLength(1);
+  });
+
   it('takes the faint first vowel of "estart" for part of the word', async () => {
     const estart = mix(take, [0.8, scaled(vowel({ seconds: 0.1 }), 0.2)]);
     expect(await listen(estart)).toMatchObject({ words: [expect.closeTo(1.35, 1)], bursts: [] });

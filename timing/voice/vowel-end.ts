@@ -1,8 +1,8 @@
-import { clamp, mean } from '@/utils/statistics';
+import { clamp } from '@/utils/statistics';
 
 import { fromDb, hops, toDb } from './hops';
 import type { Sound } from './sound';
-import type { Vowel } from './vowel-finder';
+import { meanPeriodicity, type Vowel } from './vowel-finder';
 
 /** Places are in hops. */
 export type VowelEnd = {
@@ -21,8 +21,10 @@ const FALL_DB = { from: 2, to: 6 };
 const TAIL = { share: fromDb(-18), overBackground: 4, gap: hops(30) };
 /** The voice is held while it is pitched, until it drops as sharply as a closing t makes it. */
 const HELD = { periodicity: 0.6, cliff: fromDb(-8), cliffHops: hops(40) };
-/** An ordinary START is silent this soon after its fall. A drawn-out one ends with its voice. */
+/** An ordinary START is silent this soon after its fall. */
 const USUAL_TAIL = hops(60);
+/** From here to there, the end moves over to where a held voice stops. Noise hides a brief hold. */
+const DRAWN_OUT = { from: hops(150), to: hops(230) };
 /** A tail this long leaves the end in doubt. The less it sounds like a voice, the longer. */
 const FADING = [
   { periodicity: 0.6, hops: hops(90) },
@@ -44,9 +46,10 @@ function findMeanFall({ loudness }: Sound, { top, fall, peak, background }: Vowe
   return moment;
 }
 
-function isBroken({ loudness, periodicity }: Sound, { rise, top, fall, peak }: Vowel): boolean {
-  if (mean([...periodicity.slice(rise, fall)]) > BROKEN.periodicity) return false;
-  const after = loudness.slice(top, fall + BROKEN.hops);
+function isBroken(sound: Sound, vowel: Vowel): boolean {
+  const { top, fall, peak } = vowel;
+  if (meanPeriodicity(sound, vowel) > BROKEN.periodicity) return false;
+  const after = sound.loudness.slice(top, fall + BROKEN.hops);
   let dip = peak;
   return after.some((value) => {
     dip = Math.min(dip, value);
@@ -72,5 +75,10 @@ export function findVowelEnd(sound: Sound, vowel: Vowel): VowelEnd {
     (least) => tail.filter((value) => value >= least.periodicity).length > least.hops,
   );
   const isUnsure = fades || isBroken(sound, vowel);
-  return { end: Math.max(meanFall, held - USUAL_TAIL), isUnsure };
+  const drawnOut = clamp(
+    (held - meanFall - DRAWN_OUT.from) / (DRAWN_OUT.to - DRAWN_OUT.from),
+    0,
+    1,
+  );
+  return { end: meanFall + drawnOut * (held - USUAL_TAIL - meanFall), isUnsure };
 }

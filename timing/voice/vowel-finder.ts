@@ -1,3 +1,5 @@
+import { mean } from '@/utils/statistics';
+
 import { fromDb, HOP_MS, hops } from './hops';
 import type { Ring } from './ring';
 import type { Sound } from './sound';
@@ -30,6 +32,9 @@ const MIN_BODY_MS = 85;
 const MAX_HOPS = hops(1300);
 
 export const peakPower = ({ power }: Sound, { rise, fall }: Vowel) => power.max(rise, fall);
+
+export const meanPeriodicity = ({ periodicity }: Sound, { rise, fall }: Vowel) =>
+  mean([...periodicity.slice(rise, fall)]);
 
 /** Levels are measured above the background, so that noise does not delay a fall. */
 function hasFallen(loudness: Ring, hop: number, peak: number, background: number): boolean {
