@@ -33,7 +33,9 @@ export class Autocorrelator {
     band.set(samples);
     for (const filter of this.filters) filter(band);
     recent.copyWithin(0, HOP);
-    for (let i = 0; i < HOP; i++) recent[LAGS.to + i] = band[i * DECIMATION] || 0;
+    for (let i = 0; i < HOP; i++) recent[LAGS.to + i] = band[i * DECIMATION];
+    // A sample that is no finite number spoils all after it, and would stay in the smoothing.
+    if (!Number.isFinite(band[band.length - 1])) recent.fill(0);
     this.power = this.correlate(0, 1);
     this.periodicPower = Math.min(this.power, this.correlate(LAGS.from, LAGS.to));
   }

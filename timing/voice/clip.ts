@@ -1,6 +1,6 @@
 import { highPass } from './biquad';
+import { fromDb, hops, SAMPLES_PER_HOP } from './hops';
 import type { Sound } from './sound';
-import { fromDb, SAMPLES_PER_HOP, hops } from './hops';
 import { meanPeriodicity, type Vowel } from './vowel-finder';
 
 /** Room for the "st" before the vowel and the "t" after it. */
@@ -58,7 +58,8 @@ export function cutClip(sound: Sound, vowel: Vowel, previous: Vowel | null): Flo
     if (sample > loudest) loudest = sample;
     else if (-sample > loudest) loudest = -sample;
   }
-  scale(clip, PEAK / loudest);
+  const gain = PEAK / loudest;
+  for (let i = 0, count = clip.length; i < count; i++) clip[i] *= gain;
   return clip;
 }
 
@@ -75,8 +76,4 @@ function fade(clip: Float32Array, start: number, fromGain: number, toGain: numbe
   for (let i = Math.max(0, -start); i < FADE_SAMPLES; i++) {
     clip[start + i] *= fromGain + ((toGain - fromGain) * i) / FADE_SAMPLES;
   }
-}
-
-function scale(samples: Float32Array, gain: number): void {
-  for (let i = 0, count = samples.length; i < count; i++) samples[i] *= gain;
 }

@@ -106,6 +106,7 @@ it.each([
   ['digital silence', mix(new Float32Array(40_000), [1, word])],
   ['footsteps', mix(take, [1.32, footstep()], [1.55, footstep()], [1.78, footstep()])],
   ['a sample that is not a number', take.slice().fill(NaN, 4000, 4001)],
+  ['an infinite sample', take.slice().fill(Infinity, 4000, 4001)],
   ['a file that ends with the vowel', take.subarray(0, 1.22 * 16_000)],
 ])('survives %s', async (_, samples) => {
   expectWithin(20, await stampOf(samples), cleanS);
