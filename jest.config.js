@@ -1,3 +1,20 @@
+/** Many times quicker than Babel, for code that needs none of its plugins. */
+const SWC = [
+  '@swc/jest',
+  { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } },
+];
+const PLAIN_LIBRARIES = [
+  '@moonshine-ai',
+  '@react-navigation',
+  '@sentry',
+  '@testing-library',
+  '@zip.js',
+  'gifted-charts-core',
+  'p-queue',
+  'p-timeout',
+  'react-native-(gifted-charts|reanimated|svg|vision-camera|zoom-toolkit)',
+];
+
 const shared = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
@@ -18,6 +35,7 @@ const phone = (platform) => ({
   // As in a phone build, React Compiler is on: it can break a worklet.
   transform: {
     '\\.(onnx|wav)$': '<rootDir>/testing/phone/file-asset.js',
+    [`/node_modules/(${PLAIN_LIBRARIES.join('|')})/.*\\.[jt]sx?$`]: SWC,
     '\\.[jt]sx?$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
@@ -36,6 +54,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'logic',
+      transform: { '\\.[jt]sx?$': SWC },
       testMatch: ['<rootDir>/**/*.test.ts', '!**/*.phone.test.ts'],
     },
     phone('ios'),

@@ -1,6 +1,4 @@
-import type { CameraProblem } from '@/types/camera';
-
-export const CAMERA_PROBLEMS: Record<CameraProblem, { title: string; advice: string }> = {
+export const CAMERA_PROBLEMS = {
   denied: {
     title: 'The camera is not allowed',
     advice: 'It stops the clock as you cross the line. Allow it in Settings, then come back.',

@@ -17,9 +17,11 @@ if ((${#missing[@]})); then
   }
 fi
 
-npm run -s lint
-npm run -s typecheck
-npm run -s test:unit
-npm run -s build:phones
-npx tsx scripts/check-phone-bundles.ts
-npm run -s test:browser
+npx concurrently --group --timings --kill-others-on-fail --names unit,phones,web,static \
+  'npm run -s test:unit' \
+  'npm run -s build:phones && tsx scripts/check-phone-bundles.ts' \
+  'npm run -s build:web' \
+  'npm run -s lint && npm run -s typecheck'
+
+# Last, because two of these play in real time and must not be starved.
+npx playwright test

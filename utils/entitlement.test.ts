@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { add } from 'date-fns';
+import { add } from 'date-fns/add';
 
 import { entitlementSchema } from '@/types/entitlement';
 

@@ -1,4 +1,6 @@
-import { addHours, isBefore, max } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { isBefore } from 'date-fns/isBefore';
+import { max } from 'date-fns/max';
 
 import type { Entitlement, Plan } from '@/types/entitlement';
 

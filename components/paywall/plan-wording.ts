@@ -1,4 +1,6 @@
-import { format, formatDuration, isFuture } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatDuration } from 'date-fns/formatDuration';
+import { isFuture } from 'date-fns/isFuture';
 
 import { FREE_SPRINTS, PLAN_NAMES } from '@/constants/pro';
 import type { Product } from '@/types/billing';
