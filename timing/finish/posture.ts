@@ -18,6 +18,8 @@ export type Posture = {
   isLevel: boolean;
   /** Whether it hangs so low that no edge of the chest can be seen under it. */
   isDiving: boolean;
+  /** Whether the head reaches the edge of the region. */
+  isCut: boolean;
 };
 
 /** A cell is the body's when it shows in this share of the shots that the trunk does. */
@@ -33,6 +35,8 @@ const ELONGATION = { clear: 1.6, some: 1.3 };
 const LEAN = { forward: 0.55, level: 0.9, diving: 1.15 };
 /** Crown to seat as a share of the height, and head and neck as a share of that. */
 const PROPORTIONS = { upperBody: 0.55, headAndNeck: 0.3, depth: 0.14 };
+
+const EDGE_COLUMNS = 6;
 
 type Point = { x: number; y: number };
 
@@ -124,6 +128,7 @@ export function measurePosture(overlay: Overlay, region: RegionOfInterest): Post
     girth: isLevel ? 0 : measureGirth(lines, least),
     isSquat,
     isLevel,
+    isCut: lean > LEAN.forward && crown >= overlay.columns - EDGE_COLUMNS,
     isDiving: lean >= LEAN.diving,
     torso: lean > LEAN.forward ? torso : null,
   };

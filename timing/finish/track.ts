@@ -105,6 +105,9 @@ export function measureTrack(
   const strays = places.map((x, i) => Math.abs(x - trajectory.x - trajectory.speed * times[i]));
   const overlay = layOver(placed, grid, direction, reach);
   const posture = measurePosture(overlay, region);
+  if (posture.isCut && detection.reach < Infinity) {
+    return measureTrack(shots, { ...detection, reach: Infinity }, others, line, rowStep);
+  }
   const height = posture.height * grid.stepX;
   const { torso, isSure } = chooseTorso(findTorso(overlay, region), posture);
   const isAlone = others.every((other) => other.height < detection.height / 2);

@@ -110,21 +110,21 @@ function placeParts(mover: Mover, frame: Frame, lineX: number): Part[] {
 export function createScene(options: SceneOptions = {}): (timestampNs: number) => Frame {
   const { width = 180, height = 320, lineX = 0.5, movers = [], plain, camera } = options;
   const about = { width, height, fullRange: false };
-  let backdrop = { key: '', pixels: new Uint8Array() };
+  let scenery = { key: '', pixels: new Uint8Array() };
 
   return (timestampNs) => {
     const { x: shiftX = 0, y: shiftY = 0, gain = 1 } = camera?.(timestampNs) ?? {};
     const ground = (x: number, y: number): Colour =>
       plain ? [150, 128, 128] : trackColour((x + shiftX) / height, (y + shiftY) / height);
     const key = `${shiftX} ${shiftY} ${gain}`;
-    if (key !== backdrop.key) {
-      backdrop = { key, pixels: new Uint8Array(packedSize(width, height)) };
-      const empty = packedFrame(backdrop.pixels, { ...about, timestampNs });
+    if (key !== scenery.key) {
+      scenery = { key, pixels: new Uint8Array(packedSize(width, height)) };
+      const empty = packedFrame(scenery.pixels, { ...about, timestampNs });
       for (let y = 0; y < height; y++) {
         for (let x = 0; x < width; x++) paint(empty, x, y, dim(ground(x, y), gain));
       }
     }
-    const frame = packedFrame(backdrop.pixels.slice(), { ...about, timestampNs });
+    const frame = packedFrame(scenery.pixels.slice(), { ...about, timestampNs });
     for (const part of movers.flatMap((mover) => placeParts(mover, frame, lineX))) {
       const colour = part.colour && dim(part.colour, gain);
       fill(frame, part, (x, y) => paint(frame, x, y, colour ?? dim(ground(x, y), SHADE * gain)));
