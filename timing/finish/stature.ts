@@ -10,7 +10,7 @@ const LEG_MASS = 0.17;
 /** What has less than this share of the core's contrast counts for less, as it may be noise. */
 const CLEAR_SHARE = 0.6;
 /** The ground lies at most this many times as far below the head as the feet seem to. */
-const MAX_FLIGHT = 1.3;
+const MAX_FLIGHT = 1.4;
 /** A cell is lit when this share of its shots have another colour than shade. */
 const LIT_SOLID = 0.7;
 const BODY_SOLID = 0.7;
@@ -57,7 +57,7 @@ export function measureHeight(overlay: Overlay, lit: Overlay, core: Core): numbe
     .map((mass) => (gathered += Math.min(mass, 3 * toll) - toll));
   const feet = Math.max(totals.indexOf(Math.max(...totals)) + 1, coreRows);
   // A runner's feet are mostly in the air, and the shadow marks the ground better.
-  return shadow < MAX_FLIGHT * feet ? shadow : feet;
+  return shadow < MAX_FLIGHT * Math.max(feet, core.rows) ? shadow : feet;
 }
 
 /** Columns from the chest to the back. */
