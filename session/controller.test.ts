@@ -148,6 +148,7 @@ test.each([
   expect([track.state().state, track.reps()]).toEqual(['armed', []]);
   await track.sprint(12.5);
   expect(track.summary()).toEqual(['12.50 pending']);
+  expect(track.world.notice).toBeNull();
 });
 
 describe('the countdown', () => {

@@ -69,6 +69,8 @@ export function createRuns(core: Core, { reps, announcer, onActivity }: Parts) {
     const setup = core.nextSetup();
     latestStart = createStart(sound, setup, runningShownNs);
     heard = addConfirmed(heard, latestStart);
+    // News of the last sprint would be read as this one's.
+    ports.notices.dismiss();
     reps.savePending();
     set({
       state: 'running',
