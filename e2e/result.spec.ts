@@ -127,6 +127,10 @@ test('the finish can be set on a frame of the photo finish, and put back', async
 
 test('a failed save says why on Result, and can be tried again', async ({ page, rig }) => {
   await sprint(page, rig, 7);
+  // Storing a picture stores the rep too, so both are let through first.
+  await button(page, 'Open the photo finish').click();
+  await expect(button(page, 'Next frame')).toBeVisible();
+  await button(page, 'Back').click();
   await page.evaluate(() => {
     const { setItem } = Storage.prototype;
     window.freeSpace = () => void (Storage.prototype.setItem = setItem);

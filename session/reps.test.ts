@@ -94,6 +94,7 @@ describe('saving', () => {
     });
     track.world.diskFull = false;
     await track.wait(11);
+    expect(track.world.notice).toBeNull();
     await track.restart();
     expect(track.summary()).toEqual(['12.40 saved']);
     expect(track.world.unreleased.size).toBe(0);

@@ -16,12 +16,20 @@ export function createReps(core: Core) {
   const { ports, get, set, now, log } = core;
   const { logbook, notices } = ports;
   let retryNs = 0;
+  let failureShown = false;
+
+  logbook.store.subscribe(({ unwritten }) => {
+    if (!failureShown || Object.keys(unwritten).length > 0) return;
+    failureShown = false;
+    notices.dismiss();
+  });
 
   function put(rep: Rep) {
     const { [rep.id]: dueNs = now() + AUTO_SAVE_NS, ...others } = get().autoSaveNs;
     const isPbAtSave = rep.status === 'saved' && standing(rep, log().sprints).kind === 'pb';
     logbook.put({ ...rep, isPbAtSave }).catch((error: Error) => {
       retryNs = now() + RETRY_NS;
+      failureShown = true;
       notices.show(`Not saved yet. ${error.message}`);
     });
     set({ autoSaveNs: rep.status === 'pending' ? { ...others, [rep.id]: dueNs } : others });

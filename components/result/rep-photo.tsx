@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { PhotoFinishViewer } from '@/components/photo-finish/photo-finish-viewer';
@@ -12,6 +12,8 @@ import { session, useSession } from '@/store/session-store';
 import { filmTimesMs, shownPairing } from '@/timing/session/rep';
 import type { Rep } from '@/types/rep';
 import { filmName } from '@/utils/photo-names';
+
+const PHOTO_WAIT_MS = 5000;
 
 function Viewer({ rep, photoUri, onClose }: { rep: Rep; photoUri: string; onClose(): void }) {
   const crossing = rep.evidence && shownPairing(rep.evidence).crossing;
@@ -36,21 +38,31 @@ function whyNoPhoto({ finishMethod, photoPath }: Rep) {
   return photoPath === null ? 'This sprint has no photo.' : 'The photo could not be opened.';
 }
 
+/** On Result the photo follows the time by a moment, so its lack is explained only after that. */
+function NoPhoto({ rep }: { rep: Rep }) {
+  const onResult = useSession(({ shownId }) => shownId === rep.id);
+  const [overdue, setOverdue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setOverdue(true), PHOTO_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  if (onResult && rep.finishMethod === 'auto' && !overdue) return null;
+  return (
+    <Typography tone="soft" className="text-center">
+      {whyNoPhoto(rep)}
+    </Typography>
+  );
+}
+
 /** Fills its parent with a rep's photo. A tap opens the photo finish. */
 export function RepPhoto({ rep }: { rep: Rep }) {
   const uri = usePhotoUri(rep.photoPath);
   const [viewing, setViewing] = useState(false);
-  // On Result the photo follows the time by a moment.
-  const coming = useSession(({ shownId }) => shownId === rep.id) && rep.finishMethod === 'auto';
 
   if (!uri) {
     return (
       <View className="flex-1 justify-center rounded-card bg-surface p-3">
-        {uri === null && !coming && (
-          <Typography tone="soft" className="text-center">
-            {whyNoPhoto(rep)}
-          </Typography>
-        )}
+        {uri === null && <NoPhoto key={rep.id} rep={rep} />}
       </View>
     );
   }
