@@ -28,6 +28,7 @@ const UNPITCHED = { prominence: fromDb(10), centreHz: { low: 400, high: 900 } };
 const ROUGH = { centreHz: { low: 500, high: 780 }, aboveRecent: fromDb(3) };
 /** A sound that lasts longer than a footstep may lie higher, as a shout does. */
 const SUSTAINED = { spreadMs: 70, higherHz: 150 };
+const SYLLABLE_PROMINENCE = fromDb(15);
 const RECENT_HOPS = { from: hops(1500), to: hops(50) };
 
 function isCentredIn({ low, high }: { low: number; high: number }, texture: Texture): boolean {
@@ -55,6 +56,10 @@ export function classifySound(sound: Sound, vowel: Vowel): SoundClass {
   if (isSteady && widthHz < STEADY.pureWidthHz) return 'noise';
   if (isSteady && voicing < STEADY.faintBelow) return 'doubtful';
   if (voicing >= PITCHED.voicing) return centreHz <= PITCHED.maxCentreHz ? 'voice' : 'doubtful';
+  // Other vowels lie higher than "ar", and the session needs the "set" of "ready, set" too.
+  const isSyllable =
+    voicing >= CHANCE_VOICING && spreadMs >= SUSTAINED.spreadMs && centreHz <= PITCHED.maxCentreHz;
+  if (isSyllable && peak >= background * SYLLABLE_PROMINENCE) return 'voice';
   const isLoudest = peak >= measureRecentNoise(sound, rise) * ROUGH.aboveRecent;
   return isLoudest && isCentredIn(ROUGH.centreHz, texture) ? 'voice' : 'doubtful';
 }
