@@ -10,7 +10,7 @@ const LEG_MASS = 0.17;
 /** What has less than this share of the core's contrast counts for less, as it may be noise. */
 const CLEAR_SHARE = 0.6;
 /** The ground lies at most this many times as far below the head as the feet seem to. */
-const MAX_FLIGHT = 1.4;
+const MAX_FLIGHT = 1.35;
 /** A cell is lit when this share of its shots have another colour than shade. */
 const LIT_SOLID = 0.7;
 const BODY_SOLID = 0.7;
