@@ -156,6 +156,24 @@ describe('starts', () => {
     expect(track.summary()).toEqual(['12.50 to-check start-unconfirmed']);
   });
 
+  test('a shout far louder than the talk around it is offered, whatever its score', async () => {
+    const track = await armedTrack();
+    const fromS = track.world.nowS + 1;
+    for (let word = 0; word < 8; word++) {
+      await track.burst(fromS + word / 2, { snrDb: word === 3 ? 20 : 10 });
+    }
+    await track.finish(fromS + 1.5, 12.5);
+    expect(track.summary()).toEqual(['12.50 to-check start-unconfirmed']);
+  });
+
+  test('“ready, set” raises no doubt when the answers come out of order', async () => {
+    const track = await armedTrack();
+    const startS = await track.shout(track.world.nowS + 10);
+    for (const seconds of [1.6, 3]) await track.burst(startS - seconds);
+    await track.finish(startS, 12.5);
+    expect(track.summary()).toEqual(['12.50 pending']);
+  });
+
   test('talk and somebody else’s sprint make no rep', async () => {
     const track = await armedTrack();
     const fromS = track.world.nowS + 1;

@@ -1,7 +1,7 @@
 /** Away from the ground, in the screen's axes: x to its right, y to its top, z out of it. */
 export type Up = { x: number; y: number; z: number };
 
-export const LEVEL_WITHIN_DEGREES = 2;
+const LEVEL_WITHIN_DEGREES = 2;
 /** The picture's width over its distance: a phone's main camera, upright at 9:16, sees about 40°. */
 const VIEW_WIDTH = 0.73;
 const CHEST_HEIGHT_M = 1.4;

@@ -7,7 +7,7 @@ import type { SessionState } from '@/session/state';
 import { session, useSession } from '@/store/session-store';
 
 /** What stands between the runner and a next rep that counts. */
-export const obstacleOf = ({ camera, line, limit }: SessionState) =>
+const obstacleOf = ({ camera, line, limit }: SessionState) =>
   camera.problem ?? (line === 'moved' ? line : limit);
 
 export function ObstacleBanner({
