@@ -9,7 +9,7 @@ import { MODEL_FILES } from '@/services/recogniser/moonshine';
 import { HERMES_RUNS_HERE, hermesProgram } from './hermes-program';
 import { MODEL_FOLDER } from './media/node-recogniser';
 
-/** Checks what `npm run build:phones` exported. Each text survives minifying. */
+/** Checks what `npm run build:phones` exported. */
 const folder = process.argv[2] ?? 'dist-phones';
 
 const BROWSER_ONLY = {
@@ -24,7 +24,7 @@ const NEEDED = {
   'the billing module': /StoreBilling/,
   'the on-device recogniser': /requiresOnDeviceRecognition/,
   'ONNX Runtime': /initOrtOnce/,
-  'the frame worklet': /code:["'`]function takeFrame/,
+  'the frame worklet': /code: *["'`]function takeFrame/,
 };
 
 const BROWSER_ASSETS = /^(mp4|wasm)$/;
@@ -63,7 +63,7 @@ async function compileProblems({ bundle }: Export): Promise<string[]> {
     await promisify(execFile)(hermesc, ['-emit-binary', '-w', '-O0', ...files]);
     return [];
   } catch (error) {
-    // The message goes on to quote a whole minified line.
+    // The message goes on to quote the source.
     return [`does not compile for Hermes. ${String(error).slice(0, 600)}`];
   } finally {
     rmSync(scratch, { recursive: true });

@@ -17,10 +17,11 @@ if ((${#missing[@]})); then
   }
 fi
 
-npx concurrently --group --timings --kill-others-on-fail --names unit,phones,web,static \
+# Babel makes short-lived garbage, which a larger young generation collects far more cheaply.
+NODE_OPTIONS=--max-semi-space-size=128 npx concurrently --group --timings --kill-others-on-fail --names unit,phones,web,static \
   'npm run -s test:unit' \
-  'npm run -s build:phones && tsx scripts/check-phone-bundles.ts' \
-  'npm run -s build:web' \
+  'npm run -s build:phones -- --max-workers 2 && tsx scripts/check-phone-bundles.ts' \
+  'npm run -s build:web -- --max-workers 1' \
   'npm run -s lint && npm run -s typecheck'
 
 # Last, because two of these play in real time and must not be starved.
