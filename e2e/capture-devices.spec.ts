@@ -19,6 +19,7 @@ test.use({
   launchOptions: {
     ...config.use.launchOptions,
     args: [
+      '--use-fake-ui-for-media-stream',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${picture}`,
       `--use-file-for-fake-audio-capture=${sound}%noloop`,

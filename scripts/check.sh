@@ -6,7 +6,7 @@ export EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1 EXPO_UNSTABLE_HEADLESS=1
 
 missing=()
 command -v ffmpeg >/dev/null || missing+=(ffmpeg)
-node -e "process.exit(require('./scripts/chromium-path') ? 0 : 1)" || missing+=(chromium)
+node -e "process.exit(require('./scripts/chromium-path') ? 0 : 1)" || missing+=(chromium-headless-shell)
 if ((${#missing[@]})); then
   as_root=()
   ((EUID == 0)) || as_root=(sudo)
@@ -17,11 +17,15 @@ if ((${#missing[@]})); then
   }
 fi
 
-# Babel makes short-lived garbage, which a larger young generation collects far more cheaply.
-NODE_OPTIONS=--max-semi-space-size=128 npx concurrently --group --timings --kill-others-on-fail --names unit,phones,web,static \
-  'npm run -s test:unit' \
+# One process for each Jest project, so that none compiles what another has. Babel's short-lived
+# garbage is far cheaper to collect from a larger young generation.
+NODE_OPTIONS=--max-semi-space-size=128 npx concurrently --group --timings --kill-others-on-fail \
+  --names logic,ios,android,phones,web,static \
+  'jest --runInBand --selectProjects logic' \
+  'jest --runInBand --selectProjects ios' \
+  'jest --runInBand --selectProjects android' \
   'npm run -s build:phones -- --max-workers 2 && tsx scripts/check-phone-bundles.ts' \
-  'npm run -s build:web -- --max-workers 1' \
+  'npm run -s build:web -- --max-workers 2' \
   'npm run -s lint && npm run -s typecheck'
 
 # Last, because two of these play in real time and must not be starved.

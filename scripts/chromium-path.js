@@ -1,8 +1,8 @@
 const which = require('which');
 
-/** The system's own browser, or undefined: none is downloaded. */
+/** The system's own browser, or undefined: none is downloaded. The shell starts pages fastest. */
 module.exports =
   process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
+  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
