@@ -19,7 +19,7 @@ fi
 
 # One process for each Jest project, so that none compiles what another has. Babel's short-lived
 # garbage is far cheaper to collect from a larger young generation.
-NODE_OPTIONS=--max-semi-space-size=128 npx concurrently --group --timings --kill-others-on-fail \
+NODE_OPTIONS=--max-semi-space-size=128 npx concurrently --group --kill-others-on-fail \
   --names logic,ios,android,phones,web,static \
   'jest --runInBand --selectProjects logic' \
   'jest --runInBand --selectProjects ios' \

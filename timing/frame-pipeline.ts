@@ -32,7 +32,7 @@ export function processFrame(
 ) {
   'worklet';
   const { placement } = request;
-  const movedNs = watchForMove(pipeline.monitor, frame, placement);
+  const movedNs = watchForMove(pipeline.monitor, frame, placement, !request.watching);
   if (movedNs !== null) emit({ kind: 'moved', timestampNs: movedNs, placement });
   if (request.watching) {
     const window = watchFrame(pipeline.watcher, frame, request);

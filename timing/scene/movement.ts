@@ -14,7 +14,8 @@ import {
 } from './descriptor';
 import { createShiftTracker, trackShift, type ShiftTracker } from './shift-tracker';
 
-const CHECK_EVERY_NS = 0.195 * NS_PER_S;
+/** During a rest these checks are nearly all that a frame costs, so they come less often. */
+const CHECK_EVERY_NS = { running: 0.195 * NS_PER_S, resting: 0.245 * NS_PER_S };
 /** A longer wait for a frame means that the camera was off, which is no evidence of anything. */
 const MAX_GAP_NS = NS_PER_S;
 /** A wholly new view that keeps still is a move: someone that near the lens would sway. */
@@ -136,11 +137,17 @@ function hasLasted(monitor: MovementMonitor, views: Views, frame: Frame, isPlaci
 }
 
 /** Call on every frame. Returns when a lasting move began, at most once for each placement. */
-export function watchForMove(monitor: MovementMonitor, frame: Frame, placement: number) {
+export function watchForMove(
+  monitor: MovementMonitor,
+  frame: Frame,
+  placement: number,
+  atRest = false,
+) {
   'worklet';
   const isPlacing = placement !== monitor.placement;
   const waitedNs = frame.timestampNs - monitor.checkedNs;
-  if (!isPlacing && (monitor.reported || Math.abs(waitedNs) < CHECK_EVERY_NS)) return null;
+  const everyNs = atRest ? CHECK_EVERY_NS.resting : CHECK_EVERY_NS.running;
+  if (!isPlacing && (monitor.reported || Math.abs(waitedNs) < everyNs)) return null;
   if (Math.abs(waitedNs) > MAX_GAP_NS) forgetChange(monitor);
   monitor.placement = placement;
   monitor.checkedNs = frame.timestampNs;
