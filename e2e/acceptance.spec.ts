@@ -84,7 +84,9 @@ test('Acceptance 2: voice start', async ({ page, rig }) => {
 test('Acceptance 3: auto finish', async ({ page, rig }) => {
   await atEveryDistance(page, rig, async (metres, tester) => {
     await rig.sprint(5, metres, tester);
-    await expect(resultTime(page)).toHaveText(/^(4\.9[89]|5\.0[012])$/);
+    await expect(resultTime(page)).toHaveText(
+      tester.speed > 2 ? /^(4\.99|5\.0[01])$/ : /^(4\.9[89]|5\.0[012])$/,
+    );
     const { vestX, lineX } = await vestAndLine(page, Math.sign(tester.speed));
     expect(lineX).toBeCloseTo(0.5, 1);
     expect(vestX).toBeCloseTo(lineX, 1);

@@ -43,10 +43,12 @@ beforeEach(eraseStorage);
 afterEach(() => jest.restoreAllMocks());
 
 test('a fresh install has the defaults and nothing to report', async () => {
-  expect((await launch()).state()).toMatchObject({
+  expect((await launch()).state()).toEqual({
     settings: DEFAULT_SETTINGS,
     ...EMPTY_LOGBOOK,
     tutorialDone: false,
+    offersShoutTest: false,
+    height: 0,
     notice: null,
   });
 });
