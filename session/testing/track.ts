@@ -4,6 +4,7 @@ import { createStore } from '@/services/storage/sprint-storage';
 import { makeRun, storedHistory } from '@/services/storage/testing/runs';
 import { createSession } from '@/session/controller';
 import { createLogbook } from '@/session/logbook';
+import { otherTimes } from '@/timing/session/rep';
 import { DEFAULT_SETTINGS } from '@/types/settings';
 import { formatSeconds } from '@/utils/format-time';
 
@@ -19,6 +20,9 @@ const FINISH_SPEED = { 50: 1.15, 60: 1.12, 100: 1.08, 200: 0.97, 400: 0.87 };
 
 export const WALKER = { speedMps: 1.4 };
 export const JOGGER = { speedMps: 3 };
+
+/** The times that a rep offers in place of its own, in seconds. */
+export const others = (rep) => otherTimes(rep).map(({ timeMs }) => timeMs / 1000);
 
 const settle = () => new Promise(setImmediate);
 
