@@ -1,6 +1,6 @@
 import { NS_PER_S } from '@/constants/time';
 import { adjustFinish, asSaved, choose, correct } from '@/timing/session/edits';
-import { shownPairing } from '@/timing/session/rep';
+import { pairingOf } from '@/timing/session/rep';
 import type { Correction, Pairing, Rep } from '@/types/rep';
 import { athleteKey, cleanAthlete } from '@/utils/athlete';
 import { standing } from '@/utils/records';
@@ -38,16 +38,17 @@ export function createReps(core: Core) {
   const mayBeSaved = (rep: Rep) => ports.isPro() || canSaveFree(rep, log());
 
   /** Only a run of this session says where the runner passes, and a walk does not. */
-  function learnLane({ id, evidence, doubts }: Rep) {
-    const crossing = evidence && shownPairing(evidence).crossing;
+  function learnLane(rep: Rep) {
+    const { id, doubts } = rep;
+    const { crossing } = pairingOf(rep);
     const ranIt = !doubts.includes('wrong-speed') && !doubts.includes('too-fast');
     if (crossing && ranIt && (get().shownId === id || id in get().autoSaveNs)) {
       set({ lane: { direction: crossing.direction, size: crossing.size } });
     }
   }
 
-  function learnVoice({ evidence }: Rep) {
-    const voiceprint = evidence && shownPairing(evidence).start.shout?.voiceprint;
+  function learnVoice(rep: Rep) {
+    const voiceprint = pairingOf(rep).start?.shout?.voiceprint;
     // The run matters, and its own write reports a full disk.
     if (voiceprint) logbook.learnVoice([voiceprint]).catch(() => {});
   }

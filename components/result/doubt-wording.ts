@@ -1,6 +1,6 @@
 import type { Distance } from '@/constants/distances';
 import { likeliestDistance } from '@/timing/session/fit';
-import { shownPairing } from '@/timing/session/rep';
+import { pairingOf } from '@/timing/session/rep';
 import type { Doubt, Rep } from '@/types/rep';
 
 type Wording = { title: string; detail: string };
@@ -56,8 +56,9 @@ const WORDINGS: Record<Doubt, Wording> = {
 
 const SETTLED: Wording = { title: 'Not saved yet', detail: 'It counts once you tap Save.' };
 
-export function suggestedDistance({ doubts, evidence, timeMs, distance }: Rep): Distance | null {
-  const crossing = doubts.includes('other-distance') && evidence && shownPairing(evidence).crossing;
+export function suggestedDistance(rep: Rep): Distance | null {
+  const { doubts, timeMs, distance } = rep;
+  const crossing = doubts.includes('other-distance') && pairingOf(rep).crossing;
   return (crossing && likeliestDistance(timeMs, crossing, distance)?.distance) || null;
 }
 

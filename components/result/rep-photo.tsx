@@ -9,14 +9,14 @@ import { Typography } from '@/components/ui/typography';
 import { useHoldScreen } from '@/hooks/use-hold-screen';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 import { session, useSession } from '@/store/session-store';
-import { filmTimesMs, shownPairing } from '@/timing/session/rep';
+import { filmTimesMs, pairingOf } from '@/timing/session/rep';
 import type { Rep } from '@/types/rep';
 import { filmName } from '@/utils/photo-names';
 
 const PHOTO_WAIT_MS = 5000;
 
 function Viewer({ rep, photoUri, onClose }: { rep: Rep; photoUri: string; onClose(): void }) {
-  const crossing = rep.evidence && shownPairing(rep.evidence).crossing;
+  const { crossing } = pairingOf(rep);
   const filmUri = usePhotoUri(crossing?.filmMs ? filmName(rep.id, crossing) : null);
   useHoldScreen();
   return (

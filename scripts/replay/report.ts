@@ -1,8 +1,8 @@
 import { NS_PER_S } from '@/constants/time';
 import { isMisfit } from '@/timing/session/fit';
-import { otherTimes, shownPairing } from '@/timing/session/rep';
+import { otherTimes, pairingOf } from '@/timing/session/rep';
 import { isConfirmed, startNsOf, type Course } from '@/timing/session/start';
-import type { Doubt, Pairing, Rep, Start } from '@/types/rep';
+import type { Doubt, Pairing, Start } from '@/types/rep';
 import { formatSeconds } from '@/utils/format-time';
 
 import type { Replayed } from './replay-file';
@@ -13,8 +13,6 @@ const momentsOf = ({ start, crossing }: Partial<Pairing>, course: Course) => ({
   startS: start ? startNsOf(start, course) / NS_PER_S : null,
   finishS: crossing ? crossing.atNs / NS_PER_S : null,
 });
-
-const pairingOf = (rep: Rep): Partial<Pairing> => (rep.evidence ? shownPairing(rep.evidence) : {});
 
 /** The first rep that fits its distance, or else the first that has a finish. */
 export const mainRep = ({ reps }: Replayed) =>

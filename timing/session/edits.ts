@@ -4,7 +4,7 @@ import type { Correction, Doubt, Evidence, Pairing, Rep } from '@/types/rep';
 import type { Expectation } from './expectation';
 import { isTooFast } from './fit';
 import { read } from './readings';
-import { inOrder, showing, shownPairing, travelMsOf, wasSaved, withEvidence } from './rep';
+import { inOrder, pairingOf, showing, travelMsOf, wasSaved, withEvidence } from './rep';
 
 /** Only the user can settle these, so no correction clears them. */
 const LASTING: Doubt[] = ['several-starts', 'several-crossings', 'camera-moved', 'timeout'];
@@ -16,7 +16,7 @@ function pin(rep: Rep, changes: Partial<Evidence> = {}): Rep {
 
 function doubtsOfShownTime(rep: Rep, expected: Expectation): Doubt[] {
   if (rep.finishMethod === 'manual') return [];
-  const { start, crossing } = rep.evidence ? shownPairing(rep.evidence) : {};
+  const { start, crossing } = pairingOf(rep);
   if (!start || !crossing) return isTooFast(rep.timeMs, rep.distance) ? ['too-fast'] : [];
   const estimated = crossing.estimated && !rep.finishAdjusted;
   return read(start, { ...crossing, estimated }, rep, expected).doubts;
@@ -63,7 +63,7 @@ export function choose(rep: Rep, pairing: Pairing, expected: Expectation): Rep {
 
 /** Sets the finish on a frame of the film, or puts it back where the camera found it. */
 export function adjustFinish(rep: Rep, frame: number | null, expected: Expectation): Rep {
-  const crossing = rep.evidence && shownPairing(rep.evidence).crossing;
+  const { crossing } = pairingOf(rep);
   if (!crossing) return rep;
   const offsetMs = frame === null ? undefined : crossing.filmMs?.[frame];
   const adjustedNs = offsetMs === undefined ? null : crossing.atNs + offsetMs * NS_PER_MS;

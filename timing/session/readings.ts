@@ -1,3 +1,4 @@
+import { CONFIRMING_SCORE } from '@/constants/audio';
 import { NS_PER_MS, NS_PER_S } from '@/constants/time';
 import type { Doubt, Evidence, Finish, Start } from '@/types/rep';
 
@@ -9,7 +10,6 @@ import { isConfirmed, RUN_TIMEOUT_NS, timeMsOf, type Course } from './start';
 const APART_NS = 1.5 * NS_PER_S;
 /** What a shout that sounded nothing like START has to make up by fitting better. */
 const UNCONFIRMED_COST = 1.5;
-const CONFIRMING_SCORE = 0.5;
 
 /** One way to read the evidence: a start, a crossing, and how well the two fit. */
 export type Reading = {

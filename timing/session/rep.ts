@@ -28,6 +28,10 @@ export function shownPairing({ starts, crossings, startAtNs, crossingKey }: Evid
   };
 }
 
+/** Empty for a run from stored format 1, which has no evidence. */
+export const pairingOf = ({ evidence }: Rep): Partial<Pairing> =>
+  evidence ? shownPairing(evidence) : {};
+
 export const showing = ({ start, crossing }: Pairing) => ({
   startAtNs: start.atNs,
   crossingKey: crossing?.key ?? null,
@@ -99,7 +103,7 @@ export function otherTimes(rep: Rep): (Pairing & { timeMs: number })[] {
 
 /** The rep's time at each frame of its film. */
 export function filmTimesMs(rep: Rep) {
-  const { start, crossing } = rep.evidence ? shownPairing(rep.evidence) : {};
+  const { start, crossing } = pairingOf(rep);
   if (!start || !crossing?.filmMs) return [];
   return crossing.filmMs.map((ms) => timeMsOf(start, crossing.atNs + ms * NS_PER_MS, rep));
 }

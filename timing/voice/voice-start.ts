@@ -1,3 +1,4 @@
+import { CONFIRMING_SCORE } from '@/constants/audio';
 import { NS_PER_MS } from '@/constants/time';
 import type { Recogniser, Recognition, VoiceEvents, Voiceprint, VoiceStart } from '@/types/audio';
 import { shiftOdds } from '@/utils/statistics';
@@ -18,7 +19,6 @@ type Options = {
 /** A candidate on its way through the recognisers. */
 type Hearing = Candidate & { score: number; voiceprint: Voiceprint | null; failures: unknown[] };
 
-const CONFIRMED = 0.5;
 /** A sound with no clear voice needs more to be confirmed, and must come close to be offered. */
 const NO_VOICE_LOG_ODDS = -1.5;
 const WORTH_OFFERING = 0.25;
@@ -61,7 +61,8 @@ export function createVoiceStart({ recognisers, voiceprints, events }: Options):
       hearing.failures.push(cause);
     }
     if (asker !== listener) return;
-    if (hearing.score < CONFIRMED && turn + 1 < queues.length) return queues[turn + 1].add(hearing);
+    if (hearing.score < CONFIRMING_SCORE && turn + 1 < queues.length)
+      return queues[turn + 1].add(hearing);
     report(hearing);
     if (asker !== listener || hearing.failures.length < recognisers.length) return;
     const [cause] = hearing.failures;
@@ -73,7 +74,7 @@ export function createVoiceStart({ recognisers, voiceprints, events }: Options):
     const { startNs, endNs, score, snrDb, voiceprint } = hearing;
     const unclear = hearing.isUnsure && !isUsualEnd(hearing.vowelMs, voiceprints());
     const shout = { startNs, endNs, score, unclear, snrDb, voiceprint };
-    if (score >= CONFIRMED) {
+    if (score >= CONFIRMING_SCORE) {
       lastWord = hearing;
       events.onWord('START', endNs, shout);
     } else if (hearing.isVoice || score >= WORTH_OFFERING) events.onBurst(shout);
